@@ -1,0 +1,45 @@
+-- A deleted account keeps its row, emptied, so that its messages and bookings keep a reference.
+CREATE TABLE users (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  auth_subject uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
+  email text UNIQUE CHECK (email = lower(email)),
+  password_hash text,
+  display_name text CHECK (char_length(display_name) BETWEEN 1 AND 100),
+  roles text[] NOT NULL CHECK (roles <@ ARRAY['locum', 'client']),
+  language text NOT NULL CHECK (language IN ('en', 'nl')),
+  home_text text CHECK (char_length(home_text) <= 200),
+  home_lat double precision CHECK (home_lat BETWEEN -90 AND 90),
+  home_lng double precision CHECK (home_lng BETWEEN -180 AND 180),
+  big_number text CHECK (big_number ~ '^[0-9]{11}$'),
+  practice_name text CHECK (char_length(practice_name) BETWEEN 1 AND 100),
+  phone text,
+  created_at timestamptz(3) NOT NULL,
+  suspended_at timestamptz(3),
+  deleted_at timestamptz(3),
+  CONSTRAINT home_is_complete CHECK ((home_lat IS NULL) = (home_lng IS NULL)),
+  CONSTRAINT existing_user_is_complete CHECK (
+    deleted_at IS NOT NULL
+    OR (num_nulls(email, password_hash, display_name) = 0 AND cardinality(roles) > 0)
+  ),
+  CONSTRAINT deleted_user_is_anonymous CHECK (
+    deleted_at IS NULL
+    OR num_nonnulls(
+      email, password_hash, display_name, home_text, home_lat, big_number, practice_name, phone
+    ) = 0
+  )
+);
+
+CREATE TABLE access_tokens (
+  token_hash bytea PRIMARY KEY,
+  user_id bigint NOT NULL REFERENCES users,
+  expires_at timestamptz(3) NOT NULL
+);
+CREATE INDEX access_tokens_by_user ON access_tokens (user_id);
+
+CREATE TABLE idempotency_keys (
+  user_id bigint NOT NULL REFERENCES users,
+  key text NOT NULL,
+  payload_hash bytea NOT NULL,
+  record_ids bigint[],
+  PRIMARY KEY (user_id, key)
+);

@@ -1,0 +1,32 @@
+import { createHash, randomBytes } from "node:crypto";
+import { DAY_MS } from "@aflos/rules/limits";
+
+export const TOKEN_LIFETIME_MS = 60 * DAY_MS;
+const RENEWAL_INTERVAL_MS = DAY_MS;
+
+function getNewExpiry(clock) {
+  return new Date(clock.now().getTime() + TOKEN_LIFETIME_MS);
+}
+
+export function hashToken(token) {
+  return createHash("sha256").update(token).digest();
+}
+
+export async function issueAccessToken({ db, clock }, userId) {
+  const token = randomBytes(32).toString("base64url");
+  await db.execute(
+    "INSERT INTO access_tokens (token_hash, user_id, expires_at) VALUES ($1, $2, $3)",
+    [hashToken(token), userId, getNewExpiry(clock)],
+  );
+  return token;
+}
+
+/** Extends a token that is in use, with at most one write per RENEWAL_INTERVAL_MS. */
+export async function renewTokenIfDue({ db, clock }, { tokenHash, expiresAt }) {
+  const newExpiry = getNewExpiry(clock);
+  if (newExpiry - expiresAt < RENEWAL_INTERVAL_MS) return;
+  await db.execute("UPDATE access_tokens SET expires_at = $2 WHERE token_hash = $1", [
+    tokenHash,
+    newExpiry,
+  ]);
+}

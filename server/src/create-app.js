@@ -1,0 +1,21 @@
+import express from "express";
+import { API_ROUTES } from "./api-routes.js";
+import { createErrorHandler, rejectUnknownRoute } from "./http/error-handler.js";
+import { mountRoutes } from "./http/mount-routes.js";
+import { createRequestLogger } from "./http/request-logger.js";
+import { createSecurityHeaders } from "./http/security-headers.js";
+import { createWebAppRouter } from "./http/web-app.js";
+
+/** `middleware` runs before every route; `webBuildDirectory` is served under /app/. */
+export function createApp(context, { middleware = [], webBuildDirectory } = {}) {
+  const app = express();
+  app.set("trust proxy", context.settings.trustedProxyCount);
+  // API answers are never cached, so hashing them for an ETag is wasted work.
+  app.set("etag", false);
+
+  app.use(createRequestLogger(context), createSecurityHeaders(context.settings), ...middleware);
+  mountRoutes(app, context, API_ROUTES);
+  app.use("/app", createWebAppRouter(webBuildDirectory));
+  app.use(rejectUnknownRoute, createErrorHandler(context));
+  return app;
+}

@@ -1,0 +1,6 @@
+import { migrateDatabase } from "./db/migrate.js";
+
+/** Brings the database to the state that this release needs. Safe to run concurrently. */
+export async function prepareDatabase({ db, logger }) {
+  await migrateDatabase({ db, logger });
+}
