@@ -16,6 +16,7 @@ CREATE TABLE vacancies (
   -- time, location or type, or cut the rate.
   version integer NOT NULL DEFAULT 1,
   terms_version integer NOT NULL DEFAULT 1,
+  alerted_count integer NOT NULL DEFAULT 0,
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
   -- A deleted posting keeps its row, closed, for its responses and conversations.
@@ -28,3 +29,5 @@ CREATE TABLE vacancies (
     removed_at IS NULL OR (status = 'closed' AND positions_filled = 0)
   )
 );
+CREATE INDEX vacancies_by_client_and_end ON vacancies (client_id, end_at);
+CREATE INDEX vacancies_by_client_and_creation ON vacancies (client_id, created_at);
