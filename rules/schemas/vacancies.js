@@ -25,3 +25,10 @@ export const vacancySchema = z.strictObject({
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });
+
+/** A vacancy as one locum sees it. distanceKm is null without a home location. */
+export const listedVacancySchema = vacancySchema.extend({
+  distanceKm: z.int().nullable(),
+  responded: z.boolean(),
+  overlapsBooking: z.boolean(),
+});
