@@ -31,3 +31,4 @@ CREATE TABLE vacancies (
 );
 CREATE INDEX vacancies_by_client_and_end ON vacancies (client_id, end_at);
 CREATE INDEX vacancies_by_client_and_creation ON vacancies (client_id, created_at);
+CREATE INDEX open_vacancies_by_end ON vacancies (end_at) WHERE status = 'open';
