@@ -1,0 +1,21 @@
+export async function listValidTokenHashes(db, tokenHashes, now) {
+  const rows = await db.queryRows(
+    "SELECT token_hash FROM access_tokens WHERE token_hash = ANY($1) AND expires_at > $2",
+    [tokenHashes, now],
+  );
+  return rows.map((row) => row.tokenHash);
+}
+
+/** Resolves with `{ userId, vacancyIds }` for each client, responder and conversation party. */
+export function listInvolvedUsers(db, vacancyIds) {
+  return db.queryRows(
+    `SELECT user_id, array_agg(vacancy_id) AS vacancy_ids
+     FROM (
+       SELECT client_id AS user_id, id AS vacancy_id FROM vacancies WHERE id = ANY($1)
+       UNION SELECT locum_id, vacancy_id FROM responses WHERE vacancy_id = ANY($1)
+       UNION SELECT locum_id, vacancy_id FROM conversations WHERE vacancy_id = ANY($1)
+     ) AS involved
+     GROUP BY user_id`,
+    [vacancyIds],
+  );
+}
