@@ -27,3 +27,16 @@ export const PAGE_SIZE_RANGE = { min: 1, max: 100 };
 export const MAX_BODY_KILOBYTES = 100;
 export const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+export const MAX_EMAIL_LENGTH = 254;
+export const PASSWORD_LENGTH_RANGE = { min: 8, max: 128 };
+export const BIG_NUMBER_LENGTH = 11;
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const MAX_ATTEMPTS_PER_CODE = 5;
+// perAccount exceeds perAccountAndIp, so that one IP address cannot lock an account's owner out.
+export const ACCOUNT_RATE_LIMITS = {
+  wrongPassword: { windowMs: 15 * MINUTE_MS, perAccountAndIp: 10, perIp: 100, perAccount: 100 },
+  codeRequest: { windowMs: HOUR_MS, perAccountAndIp: 5, perIp: 100, perAccount: 20 },
+  wrongCode: { windowMs: DAY_MS, perAccountAndIp: 20, perIp: 200, perAccount: 60 },
+};

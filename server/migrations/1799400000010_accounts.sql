@@ -43,3 +43,10 @@ CREATE TABLE idempotency_keys (
   record_ids bigint[],
   PRIMARY KEY (user_id, key)
 );
+
+-- The table layout of rate-limiter-flexible; expire is in epoch milliseconds.
+CREATE TABLE account_rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

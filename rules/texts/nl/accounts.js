@@ -1,1 +1,22 @@
-export default {};
+export default {
+  validation: {
+    email: "Vul een e-mailadres in, zoals naam@praktijk.nl.",
+    passwordTooShort: "Gebruik minstens {{min}} tekens.",
+    passwordTooCommon:
+      "Dit wachtwoord is te makkelijk te raden. Probeer een paar woorden achter elkaar.",
+    wrongPassword: "Dit is niet je wachtwoord.",
+    roles: "Kies minstens één rol.",
+    practiceName: "Vul de naam van je praktijk of post in.",
+    bigNumber: "Een BIG-nummer heeft {{length}} cijfers.",
+    phone: "Vul een telefoonnummer in, zoals 06 12345678 of +31 6 12345678.",
+    homeCoordinates: "Een thuislocatie heeft een breedtegraad en een lengtegraad nodig.",
+  },
+  errors: {
+    wrong_credentials: "Het e-mailadres of wachtwoord klopt niet.",
+    account_suspended: "Dit account is geschorst.",
+    too_many_attempts_minutes_one: "Te veel pogingen. Probeer het over {{count}} minuut opnieuw.",
+    too_many_attempts_minutes_other:
+      "Te veel pogingen. Probeer het over {{count}} minuten opnieuw.",
+    too_many_attempts_hours_other: "Te veel pogingen. Probeer het over {{count}} uur opnieuw.",
+  },
+};

@@ -30,3 +30,7 @@ export async function renewTokenIfDue({ db, clock }, { tokenHash, expiresAt }) {
     newExpiry,
   ]);
 }
+
+export async function revokeAccessToken({ db }, tokenHash) {
+  await db.execute("DELETE FROM access_tokens WHERE token_hash = $1", [tokenHash]);
+}

@@ -25,3 +25,65 @@ export async function insertUser(db, user, now) {
   );
   return id;
 }
+
+const ACCOUNT_COLUMNS = `id, auth_subject, email, display_name, roles, language, home_text,
+  home_lat, home_lng, big_number, practice_name, phone, created_at`;
+
+const SELECT_ACTIVE_ACCOUNT = `
+  SELECT ${ACCOUNT_COLUMNS} FROM users
+  WHERE id = $1 AND deleted_at IS NULL AND suspended_at IS NULL`;
+
+export function findActiveAccount(db, userId) {
+  return db.queryRow(SELECT_ACTIVE_ACCOUNT, [userId]);
+}
+
+export function lockActiveAccount(transaction, userId) {
+  return transaction.queryRow(`${SELECT_ACTIVE_ACCOUNT} FOR NO KEY UPDATE`, [userId]);
+}
+
+export function saveAccount(transaction, account) {
+  return transaction.queryRow(
+    `UPDATE users
+     SET display_name = $2, roles = $3, language = $4, home_text = $5, home_lat = $6,
+         home_lng = $7, big_number = $8, practice_name = $9, phone = $10
+     WHERE id = $1
+     RETURNING ${ACCOUNT_COLUMNS}`,
+    [
+      account.id,
+      account.displayName,
+      account.roles,
+      account.language,
+      account.homeText,
+      account.homeLat,
+      account.homeLng,
+      account.bigNumber,
+      account.practiceName,
+      account.phone,
+    ],
+  );
+}
+
+const SELECT_CREDENTIALS = "SELECT id, email, password_hash, suspended_at FROM users";
+
+export function findCredentialsByEmail(db, email) {
+  return db.queryRow(`${SELECT_CREDENTIALS} WHERE email = $1`, [email]);
+}
+
+export function findCredentialsById(db, userId) {
+  return db.queryRow(`${SELECT_CREDENTIALS} WHERE id = $1 AND deleted_at IS NULL`, [userId]);
+}
+
+/** Resolves with undefined if the password changed, or the account was deleted, since it was read. */
+export function lockUnchangedCredentials(transaction, { id, passwordHash }) {
+  return transaction.queryRow(
+    `${SELECT_CREDENTIALS} WHERE id = $1 AND password_hash = $2 FOR NO KEY UPDATE`,
+    [id, passwordHash],
+  );
+}
+
+export function savePasswordHash(transaction, userId, passwordHash) {
+  return transaction.execute(
+    "UPDATE users SET password_hash = $2 WHERE id = $1 AND deleted_at IS NULL",
+    [userId, passwordHash],
+  );
+}

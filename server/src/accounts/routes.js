@@ -1,1 +1,49 @@
-export const accountRoutes = [];
+import {
+  accessTokenSchema,
+  accountChangesSchema,
+  accountSchema,
+  signInSchema,
+} from "@aflos/rules/schemas/accounts";
+import { revokeAccessToken } from "./access-tokens.js";
+import { requireAccount } from "./lock-caller.js";
+import { findActiveAccount } from "./queries.js";
+import { signIn } from "./sign-in.js";
+import { updateAccount } from "./update-account.js";
+
+export const accountRoutes = [
+  {
+    method: "post",
+    path: "/auth/sign-in",
+    summary: "Exchange an e-mail address and password for an access token",
+    access: "public",
+    acceptsForm: true,
+    body: signInSchema,
+    response: accessTokenSchema,
+    handle: (context, { body, request }) => signIn(context, { ...body, ip: request.ip }),
+  },
+  {
+    method: "post",
+    path: "/auth/sign-out",
+    summary: "End this access token and its device token",
+    access: "user",
+    handle: (context, { tokenHash }) => revokeAccessToken(context, tokenHash),
+  },
+  {
+    method: "get",
+    path: "/account",
+    summary: "Get the caller's account",
+    access: "user",
+    response: accountSchema,
+    handle: async ({ db }, { caller }) => requireAccount(await findActiveAccount(db, caller.id)),
+  },
+  {
+    method: "patch",
+    path: "/account",
+    summary: "Change the caller's profile; a field that is left out keeps its value",
+    access: "user",
+    body: accountChangesSchema,
+    response: accountSchema,
+    handle: (context, { caller, body }) =>
+      updateAccount(context, { userId: caller.id, changes: body }),
+  },
+];
