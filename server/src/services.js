@@ -1,5 +1,6 @@
 import { createDatabase } from "./db/database.js";
 import { createLogger } from "./logger.js";
+import { createSmtpMailer } from "./mail/smtp-mailer.js";
 
 export const systemClock = { now: () => new Date() };
 
@@ -10,9 +11,11 @@ export function createServices(settings, logger = createLogger()) {
     logger,
     clock: systemClock,
     db: createDatabase({ connectionString: settings.databaseUrl, logger }),
+    mailer: createSmtpMailer(settings, logger),
   };
 }
 
-export async function closeServices({ db }) {
+export async function closeServices({ db, mailer }) {
+  mailer.close();
   await db.close();
 }

@@ -2,6 +2,7 @@ import { createTemporaryDatabase } from "../../dev/databases.js";
 import { startMailInbox } from "../../dev/mail-inbox.js";
 import { createVerifiedUser } from "../../dev/verified-user.js";
 import { createServer } from "../../server/src/create-server.js";
+import { runSweep } from "../../server/src/jobs/sweep.js";
 import { createLogger } from "../../server/src/logger.js";
 import { prepareDatabase } from "../../server/src/prepare-database.js";
 import { closeServices, createServices } from "../../server/src/services.js";
@@ -45,6 +46,7 @@ export async function startTestServer({ environment, standIns, appOptions } = {}
     db: services.db,
     clock: services.clock,
     inbox,
+    runSweep: () => runSweep(server.context),
     anonymousApi: createApiClient(settings.publicUrl),
     createUser,
     createLocum: (overrides) => createUser({ roles: ["locum"], ...UTRECHT_HOME, ...overrides }),

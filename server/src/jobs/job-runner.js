@@ -1,0 +1,63 @@
+import { SECOND_MS } from "@aflos/rules/limits";
+import { Logger, run, runMigrations } from "graphile-worker";
+import pg from "pg";
+
+// One connection listens for new jobs; the others serve the workers and cron.
+const POOL_SIZE = 3;
+// The second worker keeps a long sweep from delaying a wake-up.
+const CONCURRENT_JOB_COUNT = 2;
+const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+// An arbitrary key for pg_advisory_xact_lock.
+const MIGRATION_LOCK_KEY = 7_994_070;
+
+function createJobLogger(logger) {
+  return new Logger(() => (level, message) => {
+    if (level === "error" || level === "warning") logger.warn({ source: "jobs" }, message);
+  });
+}
+
+function createJobPool({ db, logger }) {
+  const pool = new pg.Pool({
+    connectionString: db.pool.options.connectionString,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a dropped connection is an uncaught exception.
+  const logConnectionError = (error) => logger.warn({ err: error }, "job connection lost");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+  return pool;
+}
+
+export async function migrateJobSchema({ db, logger }) {
+  const pgPool = createJobPool({ db, logger });
+  try {
+    // graphile-worker's first migration fails when two processes run it at once.
+    await db.runTransaction(async (transaction) => {
+      await transaction.execute("SELECT pg_advisory_xact_lock($1)", [MIGRATION_LOCK_KEY]);
+      await runMigrations({ pgPool, logger: createJobLogger(logger) });
+    });
+  } finally {
+    await pgPool.end();
+  }
+}
+
+/** Starts graphile-worker with `taskList` and `crontab`, on its own connections. */
+export async function startJobRunner(context, { taskList, crontab }) {
+  const pgPool = createJobPool(context);
+  const runner = await run({
+    pgPool,
+    taskList,
+    crontab,
+    concurrency: CONCURRENT_JOB_COUNT,
+    noHandleSignals: true,
+    logger: createJobLogger(context.logger),
+  });
+
+  return {
+    async stop() {
+      await runner.stop();
+      await pgPool.end();
+    },
+  };
+}

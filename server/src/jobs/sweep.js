@@ -1,0 +1,15 @@
+/**
+ * Each task takes the context. They run at start-up and each minute, possibly in several
+ * processes at once, so each must be idempotent.
+ */
+const SWEEP_TASKS = [];
+
+export async function runSweep(context) {
+  for (const task of SWEEP_TASKS) {
+    try {
+      await task(context);
+    } catch (error) {
+      context.logger.error({ err: error, task: task.name }, "sweep task failed");
+    }
+  }
+}
