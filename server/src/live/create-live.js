@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@aflos/rules/limits";
 import { LIVE_EVENTS } from "@aflos/rules/live-events";
 import { Server } from "socket.io";
-import { listInvolvedUsers } from "./queries.js";
+import { listInvolvedUsers, listMatchingLocums } from "./queries.js";
 import { createRelay } from "./relay.js";
 import { createSocketRegistry } from "./socket-registry.js";
 import { createSocketAuthenticator, disconnectEndedSockets } from "./socket-tokens.js";
@@ -21,7 +21,15 @@ function createCommandHandlers(services, registry) {
 
   return {
     emit,
-    async announceOpened() {},
+    async announceOpened(vacancyIds) {
+      const userIds = registry.listUserIds();
+      if (userIds.length === 0) return;
+      const { db, clock } = services;
+      const matches = await listMatchingLocums(db, { vacancyIds, userIds }, clock.now());
+      for (const { userId, ...payload } of matches) {
+        emit({ userIds: [userId], event: LIVE_EVENTS.vacanciesOpened, payload });
+      }
+    },
     checkTokens: (userId) => disconnectEndedSockets(services, registry.listUserSockets(userId)),
     async resync() {
       await disconnectEndedSockets(services, registry.listAllSockets());

@@ -1,3 +1,5 @@
+import { buildMatchRuleSql } from "../vacancies/match-rule-sql.js";
+
 export async function listValidTokenHashes(db, tokenHashes, now) {
   const rows = await db.queryRows(
     "SELECT token_hash FROM access_tokens WHERE token_hash = ANY($1) AND expires_at > $2",
@@ -17,5 +19,20 @@ export function listInvolvedUsers(db, vacancyIds) {
      ) AS involved
      GROUP BY user_id`,
     [vacancyIds],
+  );
+}
+
+/** Resolves with `{ userId, vacancyIds }` for each of `userIds` whose wishes match any. */
+export function listMatchingLocums(db, { vacancyIds, userIds }, now) {
+  const relations = { vacancy: "vacancies", locum: "users", wishes: "preferences" };
+  return db.queryRows(
+    `SELECT users.id AS user_id, array_agg(vacancies.id) AS vacancy_ids
+     FROM users
+     JOIN preferences ON preferences.user_id = users.id
+     JOIN vacancies ON vacancies.id = ANY($1)
+     WHERE users.id = ANY($2) AND 'locum' = ANY(users.roles)
+       AND ${buildMatchRuleSql({ ...relations, now: "$3" })}
+     GROUP BY users.id`,
+    [vacancyIds, userIds, now],
   );
 }
