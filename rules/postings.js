@@ -2,6 +2,9 @@
 import { HOUR_MS, MAX_SHIFT_HOURS, MINUTE_MS } from "./limits.js";
 import { getDurationMs, hasEnded } from "./time.js";
 
+// The sections of My postings, in order. "past" holds every posting that has ended.
+export const POSTING_GROUPS = ["open", "filled", "closed", "past"];
+
 const INSTANT_FIELDS = ["startAt", "endAt"];
 const LOCKABLE_FIELDS = ["type", "locationText", "lat", "lng", ...INSTANT_FIELDS];
 const POSTING_FIELDS = [...LOCKABLE_FIELDS, "ratePerHour", "positions", "explanation"];

@@ -1,11 +1,13 @@
 import { z } from "zod";
 import {
   MAX_EXPLANATION_LENGTH,
+  MAX_IDEMPOTENCY_KEY_LENGTH,
   MAX_LOCATION_LENGTH,
   MAX_REPEAT_DATES,
   POSITIONS_RANGE,
   RATE_RANGE,
 } from "../limits.js";
+import { POSTING_GROUPS } from "../postings.js";
 import {
   calendarDateSchema,
   createEurosSchema,
@@ -59,6 +61,12 @@ export const repeatInputSchema = z.strictObject({
   version: versionSchema.optional(),
 });
 
+export const revokeKeyInputSchema = z.strictObject({
+  idempotencyKey: createRequiredTextSchema(MAX_IDEMPOTENCY_KEY_LENGTH),
+});
+
+export const revokedKeySchema = z.strictObject({ vacancy: vacancySchema.nullable() });
+
 export const reachQuerySchema = z.strictObject({
   type: fields.type,
   lat: createQueryNumberSchema(fields.lat),
@@ -76,7 +84,7 @@ export const reachSchema = z.strictObject({ locumCount: roundedLocumCountSchema 
 
 /** A vacancy as listed for its own client. */
 export const postingSchema = vacancySchema.extend({
-  group: z.enum(["open", "filled", "closed", "past"]),
+  group: z.enum(POSTING_GROUPS),
   newResponseCount: z.int(),
   waitingResponseCount: z.int(),
   alertedCount: roundedLocumCountSchema,

@@ -16,7 +16,6 @@ CREATE TABLE vacancies (
   -- time, location or type, or cut the rate.
   version integer NOT NULL DEFAULT 1,
   terms_version integer NOT NULL DEFAULT 1,
-  alerted_count integer NOT NULL DEFAULT 0,
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
   -- A deleted posting keeps its row, closed, for its responses and conversations.

@@ -8,7 +8,7 @@ export default {
     closeWithChanges: "Close a posting or change it, but not both at once.",
     repeatDateCount: "Choose 1 to {{max}} dates.",
     repeatInPast: "On {{date}} this shift would start in the past.",
-    repeatSkippedTime: "On {{date}} the clock change makes these times impossible.",
+    repeatClockChange: "On {{date}} the clock change makes these times impossible.",
   },
   errors: {
     posting_changed: "This posting was changed elsewhere. Load the latest version and try again.",

@@ -8,7 +8,7 @@ export default {
     closeWithChanges: "Sluit een vacature of wijzig hem, maar niet allebei tegelijk.",
     repeatDateCount: "Kies 1 tot en met {{max}} datums.",
     repeatInPast: "Op {{date}} zou deze dienst in het verleden beginnen.",
-    repeatSkippedTime: "Op {{date}} kunnen deze tijden niet, omdat de klok wordt verzet.",
+    repeatClockChange: "Op {{date}} kunnen deze tijden niet, omdat de klok wordt verzet.",
   },
   errors: {
     posting_changed:

@@ -1,8 +1,10 @@
+import { expireVacancies } from "../vacancies/expire-vacancies.js";
+
 /**
  * Each task takes the context. They run at start-up and each minute, possibly in several
  * processes at once, so each must be idempotent.
  */
-const SWEEP_TASKS = [];
+const SWEEP_TASKS = [expireVacancies];
 
 export async function runSweep(context) {
   for (const task of SWEEP_TASKS) {

@@ -4,8 +4,8 @@ import {
   listPeriodIssues,
   requiresConfirmation,
 } from "@aflos/rules/postings";
-import { countPositionsLeft } from "@aflos/rules/vacancy-status";
 import { ApiError, requireFound } from "../http/api-error.js";
+import { queueNotices } from "../notifications/queue.js";
 import { lockOwnVacancy, updateVacancyFields } from "./queries.js";
 import { requireActive, requireCurrentVersion, requireNoIssues } from "./requirements.js";
 
@@ -13,11 +13,20 @@ function applyChanges(original, changes) {
   const edited = { ...original, ...changes, version: original.version + 1 };
   return {
     ...edited,
-    status: countPositionsLeft(edited) > 0 ? "open" : "filled",
     termsVersion: requiresConfirmation(original, edited) ? edited.version : original.termsVersion,
   };
 }
 
+function listNoticeKinds(original, edited) {
+  const kinds = [];
+  if (edited.termsVersion !== original.termsVersion) kinds.push("terms_changed");
+  if (edited.status !== original.status) {
+    kinds.push(edited.status === "filled" ? "vacancy_filled" : "vacancy_reopened");
+  }
+  return kinds;
+}
+
+/** An edit notifies responders but never alerts, also when it reopens the vacancy. */
 export async function editVacancy(context, transaction, { vacancyId, clientId, version, changes }) {
   const original = requireFound(await lockOwnVacancy(transaction, { vacancyId, clientId }));
   const now = context.clock.now();
@@ -30,5 +39,9 @@ export async function editVacancy(context, transaction, { vacancyId, clientId, v
   if (conflict) throw new ApiError(422, conflict.code);
   requireNoIssues(listPeriodIssues(edited, { now, original }));
 
-  await updateVacancyFields(transaction, edited, now);
+  const { status } = await updateVacancyFields(transaction, edited, now);
+  for (const kind of listNoticeKinds(original, { ...edited, status })) {
+    await queueNotices(transaction, { kind, vacancyId });
+  }
+  transaction.afterCommit(() => context.live.announceVacanciesChanged([vacancyId]));
 }

@@ -1,9 +1,11 @@
 import { MAX_POSTINGS_PER_DAY, SECOND_MS } from "@aflos/rules/limits";
 import { listPeriodIssues } from "@aflos/rules/postings";
 import { addCalendarDays, getDutchDayStart, toDutchDate } from "@aflos/rules/time";
+import { lockCaller } from "../accounts/lock-caller.js";
 import { ApiError } from "../http/api-error.js";
 import { runIdempotently } from "../http/idempotency.js";
-import { countPublishedSince, findVacancy, insertVacancies, lockActiveClient } from "./queries.js";
+import { queueAlertRun } from "../notifications/queue.js";
+import { countPublishedSince, findOwnVacancy, insertVacancies } from "./queries.js";
 import { requireNoIssues } from "./requirements.js";
 
 async function requireDailyAllowance(transaction, { clientId, postingCount, now }) {
@@ -21,12 +23,16 @@ async function requireDailyAllowance(transaction, { clientId, postingCount, now 
 /** Publishes validated `postings` together and resolves with their ids. */
 export async function publishVacancies(context, transaction, { clientId, postings }) {
   // The lock serialises the daily count, and publishing against suspension and deletion.
-  const client = await lockActiveClient(transaction, clientId);
-  if (!client) throw new ApiError(403, "client_role_required");
-
+  await lockCaller(transaction, clientId, "client");
   const now = context.clock.now();
   await requireDailyAllowance(transaction, { clientId, postingCount: postings.length, now });
+
   const vacancyIds = await insertVacancies(transaction, { clientId, postings, now });
+  await queueAlertRun(transaction, vacancyIds);
+  transaction.afterCommit(() => {
+    context.live.announceVacanciesOpened(vacancyIds);
+    context.live.announceVacanciesChanged(vacancyIds);
+  });
   return vacancyIds;
 }
 
@@ -39,6 +45,6 @@ export function postVacancy(context, { clientId, posting, idempotencyKey }) {
       requireNoIssues(listPeriodIssues(posting, { now }));
       return publishVacancies(context, transaction, { clientId, postings: [posting] });
     });
-    return findVacancy(transaction, vacancyId, now);
+    return findOwnVacancy(transaction, { vacancyId, clientId }, now);
   });
 }

@@ -1,22 +1,18 @@
-const VACANCY_COLUMNS = `
-  vacancies.id, client_id, users.practice_name, type, location_text, lat, lng, start_at, end_at,
-  rate_per_hour, positions, positions_filled, explanation,
-  CASE WHEN status = 'open' AND end_at <= $2 THEN 'expired' ELSE status END AS status,
-  removed_at IS NOT NULL AS removed, version, vacancies.created_at, updated_at`;
+import { buildVacancyColumnsSql } from "./vacancy-sql.js";
 
 export function findVacancies(db, vacancyIds, now) {
   return db.queryRows(
-    `SELECT ${VACANCY_COLUMNS}
-     FROM vacancies JOIN users ON users.id = vacancies.client_id
+    `SELECT ${buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" })}
+     FROM vacancies
      WHERE vacancies.id = ANY($1)
      ORDER BY vacancies.start_at`,
     [vacancyIds, now],
   );
 }
 
-export async function findVacancy(db, vacancyId, now) {
-  const [vacancy] = await findVacancies(db, [vacancyId], now);
-  return vacancy;
+export async function findOwnVacancy(db, { vacancyId, clientId }, now) {
+  const vacancies = await findVacancies(db, [vacancyId], now);
+  return vacancies.find((vacancy) => vacancy.clientId === clientId);
 }
 
 export function lockOwnVacancy(transaction, { vacancyId, clientId }) {
@@ -32,16 +28,6 @@ export function lockActiveVacancies(transaction, clientId, now) {
      WHERE client_id = $1 AND status IN ('open', 'filled') AND end_at > $2
      ORDER BY id FOR NO KEY UPDATE`,
     [clientId, now],
-  );
-}
-
-/** Resolves with undefined if the account was meanwhile suspended, deleted or lost the role. */
-export function lockActiveClient(transaction, clientId) {
-  return transaction.queryRow(
-    `SELECT id FROM users
-     WHERE id = $1 AND 'client' = ANY(roles) AND suspended_at IS NULL AND deleted_at IS NULL
-     FOR NO KEY UPDATE`,
-    [clientId],
   );
 }
 
@@ -70,13 +56,15 @@ export async function insertVacancies(db, { clientId, postings, now }) {
   return rows.map((row) => row.id);
 }
 
+/** Resolves with `{ status }`, which a trigger derives from the positions. */
 export function updateVacancyFields(db, vacancy, now) {
-  return db.execute(
+  return db.queryRow(
     `UPDATE vacancies
      SET type = $2, location_text = $3, lat = $4, lng = $5, start_at = $6, end_at = $7,
-         rate_per_hour = $8, positions = $9, explanation = $10, status = $11, version = $12,
-         terms_version = $13, updated_at = $14
-     WHERE id = $1`,
+         rate_per_hour = $8, positions = $9, explanation = $10, version = $11,
+         terms_version = $12, updated_at = $13
+     WHERE id = $1
+     RETURNING status`,
     [
       vacancy.id,
       vacancy.type,
@@ -88,7 +76,6 @@ export function updateVacancyFields(db, vacancy, now) {
       vacancy.ratePerHour,
       vacancy.positions,
       vacancy.explanation,
-      vacancy.status,
       vacancy.version,
       vacancy.termsVersion,
       now,
@@ -122,6 +109,16 @@ export async function markEndedVacanciesExpired(db, now) {
     [now],
   );
   return rows.map((row) => row.id);
+}
+
+/** Resolves with `{ recordIds }`. An unused key gets an empty hash, which matches no payload. */
+export function reserveIdempotencyKey(db, userId, key) {
+  return db.queryRow(
+    `INSERT INTO idempotency_keys (user_id, key, payload_hash) VALUES ($1, $2, '')
+     ON CONFLICT (user_id, key) DO UPDATE SET key = excluded.key
+     RETURNING record_ids`,
+    [userId, key],
+  );
 }
 
 // ISO 8601 allows larger offsets than PostgreSQL parses.

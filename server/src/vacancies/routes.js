@@ -1,9 +1,23 @@
-import { postingChangesSchema, postingInputSchema } from "@aflos/rules/schemas/postings";
+import { createPageSchema } from "@aflos/rules/schemas/common";
+import {
+  postingChangesSchema,
+  postingCountsSchema,
+  postingInputSchema,
+  recentLocationSchema,
+  repeatInputSchema,
+  revokedKeySchema,
+  revokeKeyInputSchema,
+} from "@aflos/rules/schemas/postings";
 import { vacancySchema } from "@aflos/rules/schemas/vacancies";
+import { getRequestLanguage } from "../http/language.js";
 import { closeVacancy, deleteVacancy } from "./close-vacancy.js";
 import { editVacancy } from "./edit-vacancy.js";
+import { countPostings } from "./list-postings.js";
+import { findRecentLocations } from "./posting-list-queries.js";
 import { postVacancy } from "./publish-vacancies.js";
-import { findVacancy } from "./queries.js";
+import { findOwnVacancy } from "./queries.js";
+import { repeatVacancy } from "./repeat-vacancy.js";
+import { revokePublishKey } from "./revoke-publish-key.js";
 
 export const vacancyRoutes = [
   {
@@ -30,7 +44,7 @@ export const vacancyRoutes = [
       return context.db.runTransaction(async (transaction) => {
         if (status === "closed") await closeVacancy(context, transaction, target);
         else await editVacancy(context, transaction, { ...target, version, changes });
-        return findVacancy(transaction, params.id, context.clock.now());
+        return findOwnVacancy(transaction, target, context.clock.now());
       });
     },
   },
@@ -43,5 +57,55 @@ export const vacancyRoutes = [
       context.db.runTransaction((transaction) =>
         deleteVacancy(context, transaction, { vacancyId: params.id, clientId: caller.id }),
       ),
+  },
+  {
+    method: "post",
+    path: "/vacancies/:id/repeat",
+    summary: "Publish copies of one's own vacancy on other dates, at the same Dutch clock times",
+    access: "client",
+    idempotent: true,
+    body: repeatInputSchema,
+    status: 201,
+    response: createPageSchema(vacancySchema),
+    async handle(context, { caller, params, body, idempotencyKey, request }) {
+      const items = await repeatVacancy(context, {
+        ...body,
+        vacancyId: params.id,
+        clientId: caller.id,
+        language: getRequestLanguage(request),
+        idempotencyKey,
+      });
+      return { items, nextCursor: null };
+    },
+  },
+  {
+    method: "post",
+    path: "/postings/revoke-key",
+    summary: "Get the vacancy that an Idempotency-Key published, or prevent it from publishing one",
+    access: "client",
+    body: revokeKeyInputSchema,
+    response: revokedKeySchema,
+    handle: async (context, { caller, body }) => ({
+      vacancy: await revokePublishKey(context, { ...body, clientId: caller.id }),
+    }),
+  },
+  {
+    method: "get",
+    path: "/postings/counts",
+    summary: "Count one's own postings per group",
+    access: "client",
+    response: postingCountsSchema,
+    handle: (context, { caller }) => countPostings(context, { clientId: caller.id }),
+  },
+  {
+    method: "get",
+    path: "/postings/locations",
+    summary: "List the locations of one's most recent postings",
+    access: "client",
+    response: createPageSchema(recentLocationSchema),
+    handle: async ({ db }, { caller }) => ({
+      items: await findRecentLocations(db, caller.id),
+      nextCursor: null,
+    }),
   },
 ];

@@ -134,3 +134,19 @@ test("a refused request leaves its Idempotency-Key unused", async () => {
 
   assert.equal(corrected.status, 201);
 });
+
+test("revoking a used key returns the vacancy that it published", async () => {
+  const published = await requestPublish({}, "draft-1");
+
+  const { vacancy } = await client.api.post("/postings/revoke-key", { idempotencyKey: "draft-1" });
+
+  assert.deepEqual(vacancy, published.body);
+});
+
+test("a request that arrives after its key was revoked publishes nothing", async () => {
+  const { vacancy } = await client.api.post("/postings/revoke-key", { idempotencyKey: "draft-1" });
+
+  const delayed = await requestPublish({}, "draft-1");
+
+  assert.deepEqual([vacancy, delayed.status, await countVacancies()], [null, 422, 0]);
+});

@@ -1,0 +1,11 @@
+import { findOwnVacancy, reserveIdempotencyKey } from "./queries.js";
+
+/**
+ * Settles a publish request whose response was lost. Resolves with the vacancy that it created,
+ * or with null, in which case a delayed copy of that request can no longer create one.
+ */
+export async function revokePublishKey({ db, clock }, { clientId, idempotencyKey }) {
+  const { recordIds } = await reserveIdempotencyKey(db, clientId, idempotencyKey);
+  if (!recordIds) return null;
+  return (await findOwnVacancy(db, { vacancyId: recordIds[0], clientId }, clock.now())) ?? null;
+}
