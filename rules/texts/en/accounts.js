@@ -1,4 +1,17 @@
 export default {
+  languageName: { en: "English", nl: "Nederlands" },
+  roleDescription: { locum: "I look for shifts", client: "I post shifts for a practice or post" },
+  profile: {
+    name: "Name",
+    roles: "I use Aflos as",
+    practiceName: "Practice name",
+    practiceNameHint: "Locums see this on your postings.",
+  },
+  password: {
+    label: "Password",
+    new: "New password",
+    hint: "At least {{min}} characters. A few words in a row work well.",
+  },
   validation: {
     email: "Enter an e-mail address, such as name@practice.nl.",
     passwordTooShort: "Use at least {{min}} characters.",

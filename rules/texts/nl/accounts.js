@@ -1,4 +1,20 @@
 export default {
+  languageName: { en: "English", nl: "Nederlands" },
+  roleDescription: {
+    locum: "Ik zoek diensten",
+    client: "Ik plaats diensten voor een praktijk of post",
+  },
+  profile: {
+    name: "Naam",
+    roles: "Ik gebruik Aflos als",
+    practiceName: "Praktijknaam",
+    practiceNameHint: "Waarnemers zien dit bij je vacatures.",
+  },
+  password: {
+    label: "Wachtwoord",
+    new: "Nieuw wachtwoord",
+    hint: "Minstens {{min}} tekens. Een paar woorden achter elkaar werkt goed.",
+  },
   validation: {
     email: "Vul een e-mailadres in, zoals naam@praktijk.nl.",
     passwordTooShort: "Gebruik minstens {{min}} tekens.",
