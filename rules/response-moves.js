@@ -7,6 +7,7 @@ export const SHORT_NOTICE_HOURS = 48;
 
 /** `party` may make the move while the status is one of `from`. "confirm" keeps the status. */
 export const RESPONSE_MOVES = {
+  send: { party: "locum", from: [], to: "sent" },
   view: { party: "client", from: ["sent"], to: "viewed" },
   accept: { party: "client", from: WAITING_STATUSES, to: "accepted" },
   decline: { party: "client", from: WAITING_STATUSES, to: "declined" },
@@ -45,8 +46,9 @@ function findAcceptRefusal({ response, vacancy, now }) {
 
 /** Returns the error code that forbids `move`, or null if the move is allowed. */
 export function findMoveRefusal(move, { response, vacancy, now }) {
+  if (move === "release" && isWaiting(response)) return "response_not_accepted";
   if (!RESPONSE_MOVES[move].from.includes(response.status)) {
-    return isWaiting(response) ? "response_not_accepted" : `response_already_${response.status}`;
+    return `response_already_${response.status}`;
   }
   if (isBooking(response) && hasEnded(vacancy, now)) return "shift_ended";
   if (move === "accept") return findAcceptRefusal({ response, vacancy, now });

@@ -27,9 +27,8 @@ CREATE INDEX responses_by_vacancy ON responses (vacancy_id, status);
 
 CREATE TABLE calendar_links (
   user_id bigint PRIMARY KEY REFERENCES users,
-  -- The token is derived from this seed and the server's SECRET, so a dump holds no usable link.
-  token_seed bytea NOT NULL,
-  token_hash bytea NOT NULL UNIQUE
+  -- A link holds this nonce and its signature by SECRET, so a dump alone yields no usable link.
+  nonce text NOT NULL UNIQUE
 );
 
 -- responses.booked_period, vacancies.positions_filled and the choice between 'open' and 'filled'

@@ -1,0 +1,125 @@
+// Every move locks the vacancy, then the locum's users row, and only then changes the response.
+// Any other order deadlocks, and without the second lock two clients can book one locum at once.
+import { isBlockedSql } from "../moderation/block-sql.js";
+import { buildActiveBookingSql, IS_WAITING_SQL, RESPONSE_COLUMNS_SQL } from "./response-sql.js";
+
+export function lockVacancies(transaction, vacancyIds) {
+  return transaction.queryRows(
+    `SELECT id, client_id, status, type, location_text, start_at, end_at, rate_per_hour, version,
+            terms_version
+     FROM vacancies WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
+    [vacancyIds],
+  );
+}
+
+export function lockUsers(transaction, userIds) {
+  return transaction.queryRows(
+    `SELECT 'locum' = ANY (roles) AND deleted_at IS NULL AND suspended_at IS NULL AS is_bookable
+     FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
+    [userIds],
+  );
+}
+
+/** Resolves with undefined unless `userId` is the response's locum or client. */
+export function findResponseParties(db, { responseId, userId }) {
+  return db.queryRow(
+    `SELECT responses.vacancy_id, responses.locum_id, vacancies.client_id
+     FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
+     WHERE responses.id = $1 AND $2 IN (responses.locum_id, vacancies.client_id)`,
+    [responseId, userId],
+  );
+}
+
+const SELECT_RESPONSE = {
+  name: "select-response",
+  text: `
+    SELECT ${RESPONSE_COLUMNS_SQL}
+    FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
+    WHERE responses.id = $1`,
+};
+
+export function findResponse(db, responseId) {
+  return db.queryRow(SELECT_RESPONSE, [responseId]);
+}
+
+export async function getVacancyStatus(db, vacancyId) {
+  const { status } = await db.queryRow("SELECT status FROM vacancies WHERE id = $1", [vacancyId]);
+  return status;
+}
+
+export function getResponderState(db, { vacancy, locumId }) {
+  return db.queryRow(
+    `SELECT EXISTS (SELECT FROM responses WHERE locum_id = $1 AND vacancy_id = $2) AS has_responded,
+            ${isBlockedSql("$1", "$3")} AS is_blocked`,
+    [locumId, vacancy.id, vacancy.clientId],
+  );
+}
+
+export async function insertResponse(db, { vacancyId, locumId, message, version, terms, now }) {
+  const { id } = await db.queryRow(
+    `INSERT INTO responses (vacancy_id, locum_id, message, confirmed_version, confirmed_terms,
+                            created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $6)
+     RETURNING id`,
+    [vacancyId, locumId, message, version, terms, now],
+  );
+  return id;
+}
+
+export function updateResponseStatus(db, { responseId, status, reason, now }) {
+  return db.execute(
+    `UPDATE responses
+     SET status = $2,
+         end_reason = $3,
+         updated_at = $4,
+         viewed_at = CASE WHEN $2 = 'viewed' THEN $4 ELSE viewed_at END,
+         accepted_at = CASE WHEN $2 = 'accepted' THEN $4 ELSE accepted_at END
+     WHERE id = $1`,
+    [responseId, status, reason, now],
+  );
+}
+
+export function updateConfirmedTerms(db, { responseId, version, terms }) {
+  return db.execute(
+    "UPDATE responses SET confirmed_version = $2, confirmed_terms = $3 WHERE id = $1",
+    [responseId, version, terms],
+  );
+}
+
+/** Lists the waiting responses of `userId` in either role, then its active bookings if included. */
+export function listEndableResponses(db, { userId, counterpartId, includeBookings, now }) {
+  const selectForRole = (userColumn, counterpartColumn) => `
+    SELECT responses.id, responses.vacancy_id, responses.locum_id,
+           responses.status = 'accepted' AS is_booking
+    FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
+    WHERE ${userColumn} = $1
+      AND ($2::bigint IS NULL OR ${counterpartColumn} = $2)
+      AND (${IS_WAITING_SQL} OR ($3 AND ${buildActiveBookingSql("$4")}))`;
+  return db.queryRows(
+    `${selectForRole("responses.locum_id", "vacancies.client_id")}
+     UNION ALL
+     ${selectForRole("vacancies.client_id", "responses.locum_id")}
+     ORDER BY is_booking, id`,
+    [userId, counterpartId, includeBookings, now],
+  );
+}
+
+export async function listActivePostingIds(db, { clientId, now }) {
+  const rows = await db.queryRows(
+    `SELECT id FROM vacancies
+     WHERE client_id = $1 AND status IN ('open', 'filled') AND end_at > $2`,
+    [clientId, now],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Lists the vacancies that overlap `vacancy` and have a waiting response of `locumId`. */
+export async function listCompetingVacancyIds(db, { locumId, vacancy }) {
+  const rows = await db.queryRows(
+    `SELECT vacancies.id FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
+     WHERE responses.locum_id = $1 AND ${IS_WAITING_SQL}
+       AND vacancies.start_at < $3 AND vacancies.end_at > $2`,
+    [locumId, vacancy.startAt, vacancy.endAt],
+  );
+  return rows.map((row) => row.id);
+}
