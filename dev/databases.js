@@ -47,11 +47,13 @@ export async function ensureDatabase(name) {
   return getDatabaseUrl(name);
 }
 
-export async function createTemporaryDatabase(purpose = "test") {
+/** Creates a uniquely named database as a copy of `template`. */
+export async function createTemporaryDatabase({ purpose = "test", template = "template1" } = {}) {
   const name = `aflos_${purpose}_${randomBytes(6).toString("hex")}`;
+  await runAdminQuery(`CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(template)}`);
   return {
     name,
-    url: await ensureDatabase(name),
-    drop: () => runAdminQuery(`DROP DATABASE ${pg.escapeIdentifier(name)} WITH (FORCE)`),
+    url: getDatabaseUrl(name),
+    drop: () => runAdminQuery(`DROP DATABASE ${name} WITH (FORCE)`),
   };
 }

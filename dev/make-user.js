@@ -1,12 +1,11 @@
 // Usage: node dev/make-user.js --roles locum,client --count 3
 import { parseArgs } from "node:util";
 import { ROLES } from "@aflos/rules/enums";
-import { createDatabase } from "../server/src/db/database.js";
-import { createLogger } from "../server/src/logger.js";
 import { prepareDatabase } from "../server/src/prepare-database.js";
 import { OperatorError, runEntryPoint } from "../server/src/run-entry-point.js";
 import { systemClock } from "../server/src/services.js";
 import { DEV_DATABASE_NAME, ensureDatabase } from "./databases.js";
+import { openDatabase } from "./open-database.js";
 import { createVerifiedUser } from "./verified-user.js";
 
 function readOptions() {
@@ -28,9 +27,8 @@ function readOptions() {
 
 await runEntryPoint(async () => {
   const { roles, count } = readOptions();
-  const logger = createLogger({ level: "warn", destination: process.stderr });
   const connectionString = process.env.DATABASE_URL || (await ensureDatabase(DEV_DATABASE_NAME));
-  const db = createDatabase({ connectionString, logger });
+  const { db, logger } = openDatabase(connectionString);
   await prepareDatabase({ db, logger });
 
   for (let index = 0; index < count; index += 1) {
