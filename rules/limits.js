@@ -33,6 +33,7 @@ export const PASSWORD_LENGTH_RANGE = { min: 8, max: 128 };
 export const BIG_NUMBER_LENGTH = 11;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const VERIFICATION_LIFETIME_MS = DAY_MS;
 export const MAX_ATTEMPTS_PER_CODE = 5;
 // perAccount exceeds perAccountAndIp, so that one IP address cannot lock an account's owner out.
 export const ACCOUNT_RATE_LIMITS = {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { LANGUAGES, ROLES } from "../enums.js";
 import {
   BIG_NUMBER_LENGTH,
+  CODE_LENGTH,
   MAX_EMAIL_LENGTH,
   MAX_LOCATION_LENGTH,
   MAX_NAME_LENGTH,
@@ -18,6 +19,7 @@ import {
   longitudeSchema,
 } from "./common.js";
 
+const CODE = new RegExp(`^\\d{${CODE_LENGTH}}$`);
 const BIG_NUMBER = new RegExp(`^\\d{${BIG_NUMBER_LENGTH}}$`);
 const BIG_PREFIX = /^big[\s-]*(?:nummer|number|nr|no)?[.:]*/i;
 // Includes the invisible direction marks that a number copied from a contact card carries.
@@ -73,6 +75,11 @@ export const newPasswordSchema = passwordSchema.refine(
   (text) => countCharacters(text) >= PASSWORD_LENGTH_RANGE.min,
   failWith("passwordTooShort", PASSWORD_LENGTH_RANGE),
 );
+
+export const codeSchema = z
+  .string()
+  .transform((text) => text.replace(NUMBER_SEPARATORS, ""))
+  .refine((text) => CODE.test(text), failWith("codeFormat", { length: CODE_LENGTH }));
 
 /** The fields that both sign-up and the profile form take. */
 export const identityFields = {

@@ -35,6 +35,7 @@ CREATE TABLE access_tokens (
   expires_at timestamptz(3) NOT NULL
 );
 CREATE INDEX access_tokens_by_user ON access_tokens (user_id);
+CREATE INDEX access_tokens_by_expiry ON access_tokens (expires_at);
 
 CREATE TABLE idempotency_keys (
   user_id bigint NOT NULL REFERENCES users,
@@ -49,4 +50,25 @@ CREATE TABLE account_rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,
   expire bigint
+);
+
+-- One browser's attempt to prove that it owns an address; token_hash is the hash of its cookie.
+-- A code works only for the attempt that it was mailed for, so attempts cannot affect each other.
+CREATE TABLE email_verifications (
+  token_hash bytea PRIMARY KEY,
+  purpose text NOT NULL CHECK (purpose IN ('signUp', 'passwordReset')),
+  email text NOT NULL CHECK (email = lower(email)),
+  -- Null when the mail held no code; such an attempt looks the same but cannot succeed.
+  code_hash bytea,
+  code_sent_at timestamptz(3) NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0
+);
+CREATE INDEX email_verifications_by_email ON email_verifications (email);
+
+CREATE TABLE unconfirmed_sign_ups (
+  token_hash bytea PRIMARY KEY REFERENCES email_verifications ON DELETE CASCADE,
+  password_hash text NOT NULL,
+  display_name text NOT NULL,
+  roles text[] NOT NULL,
+  practice_name text
 );

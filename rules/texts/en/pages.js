@@ -7,6 +7,12 @@ export default {
     posting: { title: "Fill your rota", text: "Post a shift and reach the locums it suits" },
     openApp: "Open Aflos",
   },
+  errorPage: {
+    notFound: "Page not found",
+    checkLink: "The link may be incomplete or out of date.",
+    failed: "That did not work",
+    home: "Go to Aflos",
+  },
   pageForm: { email: "E-mail address", showPassword: "Show password", signIn: "Sign in" },
   signUpPage: {
     title: "Create an account",

@@ -16,6 +16,12 @@ export default {
     },
     openApp: "Open Aflos",
   },
+  errorPage: {
+    notFound: "Pagina niet gevonden",
+    checkLink: "Misschien is de link onvolledig of verouderd.",
+    failed: "Dat is niet gelukt",
+    home: "Naar Aflos",
+  },
   pageForm: { email: "E-mailadres", showPassword: "Wachtwoord tonen", signIn: "Inloggen" },
   signUpPage: {
     title: "Account aanmaken",

@@ -8,12 +8,16 @@ function getNewExpiry(clock) {
   return new Date(clock.now().getTime() + TOKEN_LIFETIME_MS);
 }
 
+export function generateToken() {
+  return randomBytes(32).toString("base64url");
+}
+
 export function hashToken(token) {
   return createHash("sha256").update(token).digest();
 }
 
 export async function issueAccessToken({ db, clock }, userId) {
-  const token = randomBytes(32).toString("base64url");
+  const token = generateToken();
   await db.execute(
     "INSERT INTO access_tokens (token_hash, user_id, expires_at) VALUES ($1, $2, $3)",
     [hashToken(token), userId, getNewExpiry(clock)],
@@ -31,6 +35,16 @@ export async function renewTokenIfDue({ db, clock }, { tokenHash, expiresAt }) {
   ]);
 }
 
-export async function revokeAccessToken({ db }, tokenHash) {
+export async function revokeAccessToken({ db, live }, { userId, tokenHash }) {
   await db.execute("DELETE FROM access_tokens WHERE token_hash = $1", [tokenHash]);
+  live.disconnectRevokedTokens(userId);
+}
+
+/** Call this with the user's row locked, so that a concurrent sign-in cannot add a token. */
+export async function revokeUserTokens({ live }, transaction, { userId, exceptTokenHash }) {
+  await transaction.execute(
+    "DELETE FROM access_tokens WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2",
+    [userId, exceptTokenHash],
+  );
+  transaction.afterCommit(() => live.disconnectRevokedTokens(userId));
 }

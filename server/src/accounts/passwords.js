@@ -1,4 +1,7 @@
 import { hash, verify } from "@node-rs/argon2";
+import { createFieldError } from "./field-error.js";
+import { requireAccount } from "./lock-caller.js";
+import { findCredentialsById } from "./queries.js";
 import { consumeAttempt } from "./rate-limits.js";
 
 // Keyboards differ in how they encode an accented letter.
@@ -21,4 +24,16 @@ export async function verifyPassword(context, { email, ip, password, passwordHas
   const isCorrect = await verify(passwordHash, normalizePassword(password));
   if (isCorrect) await refundAttempt();
   return isCorrect;
+}
+
+/**
+ * Resolves with the credentials of the signed-in `userId`. A wrong `password` is a 400 on `field`,
+ * because a 401 would sign the user out.
+ */
+export async function requireOwnPassword(context, { userId, field, password, ip }) {
+  const credentials = requireAccount(await findCredentialsById(context.db, userId));
+  if (!(await verifyPassword(context, { ...credentials, password, ip }))) {
+    throw createFieldError(field, "wrongPassword");
+  }
+  return credentials;
 }

@@ -81,9 +81,10 @@ export function lockUnchangedCredentials(transaction, { id, passwordHash }) {
   );
 }
 
-export function savePasswordHash(transaction, userId, passwordHash) {
-  return transaction.execute(
-    "UPDATE users SET password_hash = $2 WHERE id = $1 AND deleted_at IS NULL",
-    [userId, passwordHash],
-  );
+/** Resolves with `{ id }`, or undefined if `email` has no account. */
+export function savePasswordHash(transaction, { email, passwordHash }) {
+  return transaction.queryRow("UPDATE users SET password_hash = $2 WHERE email = $1 RETURNING id", [
+    email,
+    passwordHash,
+  ]);
 }

@@ -21,6 +21,7 @@ function listCounters({ db, settings }, action, { email, ip }) {
     perAccount: email,
   };
   return Object.entries(subjectByScope).map(([scope, subject]) => ({
+    scope,
     // Hashed, so that the table holds no e-mail or IP address.
     key: createHmac("sha256", settings.secret).update(`rate-limit ${subject}`).digest("base64url"),
     limiter: new RateLimiterPostgres({
@@ -67,4 +68,11 @@ export async function consumeAttempt(context, action, requester) {
     throw createRateLimitError(rejection);
   }
   return () => refundCounters(consumedCounters);
+}
+
+/** Resets the counters of `action` that concern the account of `requester`. */
+export async function clearAccountAttempts(context, action, requester) {
+  for (const { scope, limiter, key } of listCounters(context, action, requester)) {
+    if (scope !== "perIp") await limiter.delete(key);
+  }
 }

@@ -2,9 +2,12 @@ import {
   accessTokenSchema,
   accountChangesSchema,
   accountSchema,
+  passwordChangeSchema,
   signInSchema,
 } from "@aflos/rules/schemas/accounts";
 import { revokeAccessToken } from "./access-tokens.js";
+import { changePassword } from "./change-password.js";
+import { uncommonPasswordSchema } from "./common-passwords.js";
 import { requireAccount } from "./lock-caller.js";
 import { findActiveAccount } from "./queries.js";
 import { signIn } from "./sign-in.js";
@@ -26,7 +29,8 @@ export const accountRoutes = [
     path: "/auth/sign-out",
     summary: "End this access token and its device token",
     access: "user",
-    handle: (context, { tokenHash }) => revokeAccessToken(context, tokenHash),
+    handle: (context, { caller, tokenHash }) =>
+      revokeAccessToken(context, { userId: caller.id, tokenHash }),
   },
   {
     method: "get",
@@ -45,5 +49,14 @@ export const accountRoutes = [
     response: accountSchema,
     handle: (context, { caller, body }) =>
       updateAccount(context, { userId: caller.id, changes: body }),
+  },
+  {
+    method: "put",
+    path: "/account/password",
+    summary: "Change the password and end the account's other access tokens",
+    access: "user",
+    body: passwordChangeSchema.extend({ newPassword: uncommonPasswordSchema }),
+    handle: (context, { caller, tokenHash, body, request }) =>
+      changePassword(context, { ...body, userId: caller.id, tokenHash, ip: request.ip }),
   },
 ];
