@@ -22,6 +22,9 @@ export const RATE_FILTER_RANGE = { min: 0, max: 300 };
 export const MAX_POSTINGS_PER_DAY = 500;
 export const MAX_MESSAGES_PER_MINUTE = 120;
 
+export const MAX_DEVICES_PER_USER = 10;
+export const MAX_DEVICE_TOKEN_LENGTH = 2000;
+
 export const DEFAULT_PAGE_SIZE = 20;
 export const PAGE_SIZE_RANGE = { min: 1, max: 100 };
 export const MAX_BODY_KILOBYTES = 100;

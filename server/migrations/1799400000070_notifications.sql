@@ -52,12 +52,14 @@ CREATE TABLE deliveries (
   vacancy_ids bigint[] NOT NULL,
   locum_id bigint,
   conversation_id bigint,
-  status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'sending')),
   attempt_count integer NOT NULL DEFAULT 0,
-  -- While pending, the time of the next attempt; while sending, the end of the sender's lease.
   due_at timestamptz(3) NOT NULL DEFAULT '-infinity',
+  -- Set while a process is sending. It is in database time, which all processes share.
+  leased_until timestamptz(3),
   -- Reading a conversation cancels its unsent notice.
   FOREIGN KEY (conversation_id, user_id) REFERENCES message_notices ON DELETE CASCADE
 );
-CREATE INDEX deliveries_by_lane ON deliveries (status, channel, is_alert, due_at, id);
+CREATE INDEX pending_deliveries ON deliveries (channel, is_alert, due_at, id)
+  WHERE leased_until IS NULL;
+CREATE INDEX leased_deliveries ON deliveries (leased_until) WHERE leased_until IS NOT NULL;
 CREATE INDEX deliveries_by_user ON deliveries (user_id);

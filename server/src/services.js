@@ -1,6 +1,7 @@
 import { createDatabase } from "./db/database.js";
 import { createLogger } from "./logger.js";
 import { createSmtpMailer } from "./mail/smtp-mailer.js";
+import { createGorushSender } from "./notifications/gorush-sender.js";
 
 export const systemClock = { now: () => new Date() };
 
@@ -12,6 +13,9 @@ export function createServices(settings, logger = createLogger()) {
     clock: systemClock,
     db: createDatabase({ connectionString: settings.databaseUrl, logger }),
     mailer: createSmtpMailer(settings, logger),
+    pushSender:
+      settings.pushGatewayUrl &&
+      createGorushSender({ gatewayUrl: settings.pushGatewayUrl, logger }),
   };
 }
 

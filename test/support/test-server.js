@@ -1,5 +1,6 @@
 import { createTemporaryDatabase } from "../../dev/databases.js";
 import { startMailInbox } from "../../dev/mail-inbox.js";
+import { createPushInbox } from "../../dev/push-inbox.js";
 import { createVerifiedUser } from "../../dev/verified-user.js";
 import { createServer } from "../../server/src/create-server.js";
 import { runSweep } from "../../server/src/jobs/sweep.js";
@@ -11,6 +12,7 @@ import { createApiClient } from "./api-client.js";
 import { UTRECHT_HOME } from "./fixtures.js";
 import { createTestClock } from "./test-clock.js";
 import { createTestEnvironment } from "./test-environment.js";
+import { waitForDeliveries } from "./wait-for-deliveries.js";
 
 /**
  * Starts the real server in this process, with a new database, a mail inbox and a test clock.
@@ -29,6 +31,7 @@ export async function startTestServer({ environment, standIns, appOptions } = {}
   const services = {
     ...createServices(settings, createLogger({ level: "error", destination: process.stderr })),
     clock: createTestClock(),
+    pushSender: createPushInbox().pushSender,
     ...standIns,
   };
   await prepareDatabase(services);
@@ -46,6 +49,8 @@ export async function startTestServer({ environment, standIns, appOptions } = {}
     db: services.db,
     clock: services.clock,
     inbox,
+    pushSender: services.pushSender,
+    waitForDeliveries: () => waitForDeliveries(server),
     runSweep: () => runSweep(server.context),
     anonymousApi: createApiClient(settings.publicUrl),
     createUser,

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND_MS } from "@aflos/rules/limits";
 import { Logger, run, runMigrations } from "graphile-worker";
 import pg from "pg";
@@ -7,6 +8,7 @@ const POOL_SIZE = 3;
 // The second worker keeps a long sweep from delaying a wake-up.
 const CONCURRENT_JOB_COUNT = 2;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+const RESTART_DELAY_MS = SECOND_MS;
 // An arbitrary key for pg_advisory_xact_lock.
 const MIGRATION_LOCK_KEY = 7_994_070;
 
@@ -43,21 +45,39 @@ export async function migrateJobSchema({ db, logger }) {
 }
 
 /** Starts graphile-worker with `taskList` and `crontab`, on its own connections. */
-export async function startJobRunner(context, { taskList, crontab }) {
-  const pgPool = createJobPool(context);
-  const runner = await run({
-    pgPool,
-    taskList,
-    crontab,
-    concurrency: CONCURRENT_JOB_COUNT,
-    noHandleSignals: true,
-    logger: createJobLogger(context.logger),
-  });
+export async function startJobRunner({ db, logger }, { taskList, crontab }) {
+  const pgPool = createJobPool({ db, logger });
+  const startRunner = () =>
+    run({
+      pgPool,
+      taskList,
+      crontab,
+      concurrency: CONCURRENT_JOB_COUNT,
+      noHandleSignals: true,
+      logger: createJobLogger(logger),
+      // Only batched results are retried; otherwise a dropped connection is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+  let requestStop;
+  const stopRequest = new Promise((resolve) => (requestStop = () => resolve(true)));
+
+  // A runner ends by itself when the database stays unreachable for minutes.
+  async function superviseRunner(firstRunner) {
+    let runner = firstRunner;
+    while (!(await Promise.race([stopRequest, runner?.promise.catch(() => {})]))) {
+      logger.warn("restarting the job runner");
+      await sleep(RESTART_DELAY_MS);
+      runner = await startRunner().catch(() => undefined);
+    }
+    await Promise.allSettled([runner?.stop(), runner?.promise]);
+    await pgPool.end();
+  }
+  const supervision = superviseRunner(await startRunner());
 
   return {
-    async stop() {
-      await runner.stop();
-      await pgPool.end();
+    stop() {
+      requestStop();
+      return supervision;
     },
   };
 }

@@ -14,7 +14,7 @@ function listCardLines({ title, subtitle, amount, amountDetail, rows }) {
   return [
     title,
     subtitle,
-    `${amount} · ${amountDetail}`,
+    [amount, amountDetail].filter(Boolean).join(" · "),
     ...rows.map((row) => (row.url ? formatLink(row) : row.label)),
   ];
 }
@@ -40,7 +40,7 @@ function renderText({ heading, paragraphs, code, details, card, action, footer, 
  *
  * - `language`, `subject`, `heading`; the rest is optional
  * - `paragraphs`: strings; `code`: a code to type; `details`: `{ label, value }` rows
- * - `card`: `{ tint, title, subtitle, amount, amountDetail, rows: [{ label, url?, isMuted? }] }`
+ * - `card`: `{ tint, title, subtitle, amount, amountDetail?, rows: [{ label, url?, isMuted? }] }`
  * - `action`: the button's `{ label, url }`; `footer`: a sentence; `footerLinks`: `{ label, url }`s
  */
 export function renderMail(mailContent) {

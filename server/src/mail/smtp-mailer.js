@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@aflos/rules/limits";
 import { createTransport } from "nodemailer";
 
-export const BULK_CONNECTION_COUNT = 20;
+const BULK_CONNECTION_COUNT = 20;
 export const PRIORITY_CONNECTION_COUNT = 5;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 const SOCKET_TIMEOUT_MS = 30 * SECOND_MS;

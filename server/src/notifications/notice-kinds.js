@@ -1,7 +1,7 @@
 const WAITING_STATUSES = ["sent", "viewed"];
 
 /**
- * Who is told what, and which screen a tap opens. `role` is the recipient's side of the vacancy.
+ * Who is told what. `role` is the recipient's side of the vacancy.
  * A kind with `responseStatuses` goes to every locum whose response has one of them.
  */
 export const NOTICE_KINDS = {
