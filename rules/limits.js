@@ -21,6 +21,7 @@ export const RATE_FILTER_RANGE = { min: 0, max: 300 };
 
 export const MAX_POSTINGS_PER_DAY = 500;
 export const MAX_MESSAGES_PER_MINUTE = 120;
+export const MAX_REPORTS_PER_DAY = 20;
 
 export const MAX_DEVICES_PER_USER = 10;
 export const MAX_DEVICE_TOKEN_LENGTH = 2000;

@@ -16,8 +16,6 @@ CREATE TABLE conversation_members (
   last_message_at timestamptz(3),
   read_seq integer NOT NULL DEFAULT 0,
   unread_count integer NOT NULL DEFAULT 0 CHECK (unread_count >= 0),
-  -- The message that caused the last notice. No further notice is queued until it is read.
-  notice_seq integer NOT NULL DEFAULT 0,
   PRIMARY KEY (conversation_id, user_id)
 );
 CREATE INDEX conversation_members_inbox
@@ -44,6 +42,13 @@ CREATE TABLE messages (
 );
 CREATE UNIQUE INDEX one_message_per_key ON messages (sender_id, idempotency_key)
   WHERE idempotency_key IS NOT NULL;
+
+-- Counts a sender's messages per minute. Unlogged, because a crash may reset the counts.
+CREATE UNLOGGED TABLE message_rate_windows (
+  user_id bigint PRIMARY KEY,
+  ends_at timestamptz(3) NOT NULL,
+  message_count integer NOT NULL
+) WITH (fillfactor = 70);
 
 -- Required by @socket.io/postgres-adapter for payloads that exceed NOTIFY's size limit.
 CREATE UNLOGGED TABLE socket_io_attachments (

@@ -13,7 +13,7 @@ function listLines(event, text) {
 /**
  * Adds a response's status line to its conversation, which is created if necessary, and resolves
  * with the conversation's id. `event` is one of RESPONSE_EVENTS; `text` is the locum's message
- * for "responded" and the client's reason for "released".
+ * for "responded" and the reason for "withdrawn" or "released".
  */
 export async function appendResponseEvent(transaction, { clock, live }, responseEvent) {
   const { locumId, clientId, event, text } = responseEvent;

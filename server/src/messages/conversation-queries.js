@@ -1,3 +1,100 @@
+import { isBlockedSql } from "../moderation/block-sql.js";
+import { buildJsonObjectSql, buildVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
+import { isVisibleToSql, selectOtherPartySql, selectSendRefusalSql } from "./conversation-sql.js";
+import { buildMessageJsonSql } from "./message-sql.js";
+
+/** Selects conversationSchema for each row of `members`. $1 is the viewer and $2 the time. */
+function selectConversationsSql(members) {
+  return `
+    SELECT conversations.id, conversations.vacancy_id, conversations.locum_id,
+           conversations.client_id, members.last_message_at, members.read_seq, members.unread_count,
+           (SELECT ${buildMessageJsonSql("messages")} FROM messages
+            WHERE conversation_id = conversations.id AND seq = conversations.last_seq
+           ) AS last_message,
+           json_build_object(
+             'id', other_party.id::text,
+             'name', CASE WHEN other_party.id = conversations.locum_id THEN other_party.display_name
+                     ELSE coalesce(other_party.practice_name, other_party.display_name) END
+           ) AS other_party,
+           (SELECT ${buildJsonObjectSql(buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" }))}
+            FROM vacancies WHERE vacancies.id = conversations.vacancy_id
+           ) AS vacancy,
+           (SELECT json_build_object('id', responses.id::text, 'status', responses.status)
+            FROM responses
+            WHERE responses.vacancy_id = conversations.vacancy_id
+              AND responses.locum_id = conversations.locum_id
+           ) AS response,
+           ${selectSendRefusalSql({ senderId: "$1", recipient: "other_party" })} AS send_refusal
+    FROM ${members} AS members
+    JOIN conversations ON conversations.id = members.conversation_id
+    JOIN users AS other_party ON other_party.id = ${selectOtherPartySql("$1")}`;
+}
+
+const FIND_CONVERSATION = {
+  name: "find-conversation",
+  text: `${selectConversationsSql("conversation_members")}
+    WHERE members.user_id = $1 AND members.conversation_id = $3 AND ${isVisibleToSql("$1")}`,
+};
+
+const INBOX_PAGE_SQL = `(
+  SELECT * FROM conversation_members
+  WHERE user_id = $1 AND last_message_at IS NOT NULL
+    AND (last_message_at, conversation_id) < ($3, $4)
+  ORDER BY last_message_at DESC, conversation_id DESC
+  LIMIT $5
+)`;
+
+export function findConversation(db, { userId, conversationId }, now) {
+  return db.queryRow(FIND_CONVERSATION, [userId, now, conversationId]);
+}
+
+/** Resolves with up to `limit + 1` conversations that hold a message, latest first. */
+export function listConversations(db, { userId, cursor = ["infinity", 0], limit }, now) {
+  return db.queryRows(
+    `${selectConversationsSql(INBOX_PAGE_SQL)}
+     ORDER BY members.last_message_at DESC, members.conversation_id DESC`,
+    [userId, now, ...cursor, limit + 1],
+  );
+}
+
+/** Resolves with `{ vacancyId, otherPartyId }`, or undefined if `userId` may not see it. */
+export function findMembership(db, { userId, conversationId }) {
+  return db.queryRow(
+    `SELECT vacancy_id, ${selectOtherPartySql("$1")} AS other_party_id
+     FROM conversations WHERE id = $2 AND ${isVisibleToSql("$1")}`,
+    [userId, conversationId],
+  );
+}
+
+/** Resolves with what decides whether a conversation may start, or undefined without a vacancy. */
+export function findContactState(db, { vacancyId, locumId }) {
+  return db.queryRow(
+    `SELECT client_id, removed_at IS NOT NULL AS is_removed,
+            ${isBlockedSql("vacancies.client_id", "$2")} AS is_blocked,
+            EXISTS (SELECT FROM responses WHERE vacancy_id = $1 AND locum_id = $2) AS has_responded
+     FROM vacancies WHERE id = $1`,
+    [vacancyId, locumId],
+  );
+}
+
+const COUNT_BADGES = {
+  name: "count-badges",
+  text: `
+    SELECT
+      (SELECT coalesce(sum(unread_count), 0)::integer
+       FROM conversation_members WHERE user_id = $1 AND unread_count > 0
+      ) AS unread_messages,
+      (SELECT count(*)::integer
+       FROM vacancies JOIN responses ON responses.vacancy_id = vacancies.id
+       WHERE vacancies.client_id = $1 AND vacancies.removed_at IS NULL AND vacancies.end_at > $2
+         AND responses.status = 'sent'
+      ) AS new_responses`,
+};
+
+export function countBadges(db, userId, now) {
+  return db.queryRow(COUNT_BADGES, [userId, now]);
+}
+
 export async function findConversationId(db, { vacancyId, locumId }) {
   const conversation = await db.queryRow(
     "SELECT id FROM conversations WHERE vacancy_id = $1 AND locum_id = $2",
