@@ -48,3 +48,27 @@ export async function getOccupancy(user, vacancy) {
 export function assertRefusal(result, expectedStatus, expectedCode) {
   assert.deepEqual([result.status, result.body.error], [expectedStatus, expectedCode]);
 }
+
+/**
+ * Copies each queued notice to a table of the test database, because senders delete the originals.
+ * Resolves with a function that lists the notice kinds of a user for a vacancy.
+ */
+export async function recordNotices({ db }) {
+  await db.pool.query(`
+    CREATE TABLE recorded_notices (id bigint, user_id bigint, vacancy_id bigint, kind text);
+    CREATE FUNCTION record_notice() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      INSERT INTO recorded_notices VALUES (NEW.id, NEW.user_id, NEW.vacancy_ids[1], NEW.kind);
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER record_notice AFTER INSERT ON deliveries
+      FOR EACH ROW WHEN (NEW.kind <> 'alert') EXECUTE FUNCTION record_notice()`);
+
+  return async function listNoticeKinds(user, vacancy) {
+    const rows = await db.queryRows(
+      "SELECT kind FROM recorded_notices WHERE user_id = $1 AND vacancy_id = $2 ORDER BY id",
+      [user.id, vacancy.id],
+    );
+    return rows.map((row) => row.kind);
+  };
+}
