@@ -25,6 +25,10 @@ export default {
   },
   errors: {
     wrong_credentials: "The e-mail address or password is not right.",
+    locum_role_in_use:
+      "You are booked for a coming shift. Withdraw from it before you drop the locum role.",
+    client_role_in_use:
+      "You have open postings or coming bookings. Close the postings and release the locums before you drop the client role.",
     account_suspended: "This account has been suspended.",
     too_many_attempts_minutes_one: "Too many attempts. Try again in {{count}} minute.",
     too_many_attempts_minutes_other: "Too many attempts. Try again in {{count}} minutes.",

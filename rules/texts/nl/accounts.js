@@ -29,6 +29,10 @@ export default {
   },
   errors: {
     wrong_credentials: "Het e-mailadres of wachtwoord klopt niet.",
+    locum_role_in_use:
+      "Je bent geboekt voor een komende dienst. Trek je eerst terug, dan kun je de rol van waarnemer uitzetten.",
+    client_role_in_use:
+      "Je hebt open vacatures of komende boekingen. Sluit de vacatures en zeg de waarnemers af, dan kun je de rol van opdrachtgever uitzetten.",
     account_suspended: "Dit account is geschorst.",
     too_many_attempts_minutes_one: "Te veel pogingen. Probeer het over {{count}} minuut opnieuw.",
     too_many_attempts_minutes_other:

@@ -88,3 +88,18 @@ export function savePasswordHash(transaction, { email, passwordHash }) {
     passwordHash,
   ]);
 }
+
+/** Empties the user's row and deletes the rows that concern only that user. */
+export function anonymizeUser(transaction, userId, now) {
+  return transaction.execute(
+    `WITH deleted_preferences AS (DELETE FROM preferences WHERE user_id = $1),
+          deleted_blocks AS (DELETE FROM blocks WHERE blocker_id = $1 OR blocked_id = $1),
+          deleted_keys AS (DELETE FROM idempotency_keys WHERE user_id = $1)
+     UPDATE users
+     SET deleted_at = $2, auth_subject = DEFAULT, roles = '{}', email = NULL, password_hash = NULL,
+         display_name = NULL, home_text = NULL, home_lat = NULL, home_lng = NULL,
+         big_number = NULL, practice_name = NULL, phone = NULL
+     WHERE id = $1`,
+    [userId, now],
+  );
+}

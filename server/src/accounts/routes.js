@@ -1,6 +1,8 @@
+import { dataExportSchema, deletionPreviewSchema } from "@aflos/rules/schemas/account-data";
 import {
   accessTokenSchema,
   accountChangesSchema,
+  accountDeletionSchema,
   accountSchema,
   passwordChangeSchema,
   signInSchema,
@@ -8,6 +10,8 @@ import {
 import { revokeAccessToken } from "./access-tokens.js";
 import { changePassword } from "./change-password.js";
 import { uncommonPasswordSchema } from "./common-passwords.js";
+import { deleteAccount, previewDeletion } from "./delete-account.js";
+import { exportUserData } from "./export-data.js";
 import { requireAccount } from "./lock-caller.js";
 import { findActiveAccount } from "./queries.js";
 import { signIn } from "./sign-in.js";
@@ -58,5 +62,30 @@ export const accountRoutes = [
     body: passwordChangeSchema.extend({ newPassword: uncommonPasswordSchema }),
     handle: (context, { caller, tokenHash, body, request }) =>
       changePassword(context, { ...body, userId: caller.id, tokenHash, ip: request.ip }),
+  },
+  {
+    method: "get",
+    path: "/account/export",
+    summary: "Get everything that is stored about the caller",
+    access: "user",
+    response: dataExportSchema,
+    handle: (context, { caller }) => exportUserData(context, caller.id),
+  },
+  {
+    method: "get",
+    path: "/account/deletion-preview",
+    summary: "List the bookings and count the postings that deleting the account would end",
+    access: "user",
+    response: deletionPreviewSchema,
+    handle: (context, { caller }) => previewDeletion(context, caller.id),
+  },
+  {
+    method: "delete",
+    path: "/account",
+    summary: "Delete the caller's account, end its bookings and close its postings",
+    access: "user",
+    body: accountDeletionSchema,
+    handle: (context, { caller, body, request }) =>
+      deleteAccount(context, { ...body, userId: caller.id, ip: request.ip }),
   },
 ];

@@ -1,0 +1,47 @@
+// Left out on purpose: secrets (password, tokens), and what other users wrote or reported.
+import { buildVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
+
+const SELECT_BY_LIST_NAME = {
+  responses: `
+    SELECT vacancy_id, type, location_text, start_at, end_at, responses.status, message, end_reason,
+           confirmed_terms, responses.created_at, viewed_at, accepted_at, responses.updated_at
+    FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
+    WHERE locum_id = $1 ORDER BY responses.id`,
+  conversations: `
+    SELECT id, vacancy_id, unread_count
+    FROM conversation_members JOIN conversations ON conversations.id = conversation_id
+    WHERE user_id = $1 AND last_message_at IS NOT NULL ORDER BY id`,
+  sentMessages: `
+    SELECT conversation_id, kind, body, sent_at
+    FROM conversation_members JOIN messages USING (conversation_id)
+    WHERE user_id = $1 AND last_message_at IS NOT NULL AND sender_id = $1
+    ORDER BY conversation_id, seq`,
+  alerts: `
+    SELECT vacancy_id, channel, result, sent_at FROM alert_log
+    WHERE user_id = $1 ORDER BY vacancy_id, channel`,
+  devices: "SELECT platform, updated_at FROM device_tokens WHERE user_id = $1",
+  signIns: "SELECT expires_at FROM access_tokens WHERE user_id = $1",
+  blocks: "SELECT blocked_id, created_at FROM blocks WHERE blocker_id = $1",
+  reports: `
+    SELECT vacancy_id, conversation_id, reason, explanation, created_at FROM reports
+    WHERE reporter_id = $1 ORDER BY id`,
+};
+
+export async function getUserRecords(db, userId, now) {
+  const records = {
+    preferences: await db.queryRow("SELECT * FROM preferences WHERE user_id = $1", [userId]),
+    postings: await db.queryRows(
+      `SELECT ${buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" })}
+       FROM vacancies WHERE client_id = $1 ORDER BY vacancies.id`,
+      [userId, now],
+    ),
+    ...(await db.queryRow(
+      "SELECT EXISTS (SELECT FROM calendar_links WHERE user_id = $1) AS has_calendar_link",
+      [userId],
+    )),
+  };
+  for (const [name, statement] of Object.entries(SELECT_BY_LIST_NAME)) {
+    records[name] = await db.queryRows(statement, [userId]);
+  }
+  return records;
+}
