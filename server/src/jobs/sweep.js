@@ -1,10 +1,11 @@
+import { removeExpiredAccountRecords } from "../accounts/remove-expired-records.js";
 import { expireVacancies } from "../vacancies/expire-vacancies.js";
 
 /**
  * Each task takes the context. They run at start-up and each minute, possibly in several
  * processes at once, so each must be idempotent.
  */
-const SWEEP_TASKS = [expireVacancies];
+const SWEEP_TASKS = [expireVacancies, removeExpiredAccountRecords];
 
 export async function runSweep(context) {
   for (const task of SWEEP_TASKS) {
