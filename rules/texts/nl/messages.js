@@ -10,7 +10,8 @@ export default {
     emptyTitle: "Nog geen berichten",
     emptyText_locum:
       "Stel een opdrachtgever een vraag of reageer op een dienst. Het gesprek komt hier te staan.",
-    emptyText_client: "Reageert een waarnemer of stelt die een vraag, dan praten jullie hier verder.",
+    emptyText_client:
+      "Reageert een waarnemer of stelt die een vraag, dan praten jullie hier verder.",
     emptyAction_locum: "Zoek een dienst",
     emptyAction_client: "Naar mijn vacatures",
   },

@@ -1,12 +1,17 @@
+import http from "node:http";
 import { SECOND_MS } from "@aflos/rules/limits";
 import { LIVE_EVENTS } from "@aflos/rules/live-events";
 import { Server } from "socket.io";
 import { listInvolvedUsers, listMatchingLocums } from "./queries.js";
 import { createRelay } from "./relay.js";
 import { createSocketRegistry } from "./socket-registry.js";
-import { createSocketAuthenticator, disconnectEndedSockets } from "./socket-tokens.js";
+import {
+  checkDueSockets,
+  createSocketAuthenticator,
+  disconnectEndedSockets,
+} from "./socket-tokens.js";
 
-const TOKEN_CHECK_INTERVAL_MS = 30 * SECOND_MS;
+const TOKEN_CHECK_INTERVAL_MS = SECOND_MS;
 const SOCKET_OPTIONS = {
   // Without HTTP polling, a load balancer needs no sticky sessions.
   transports: ["websocket"],
@@ -83,12 +88,12 @@ export function createLive(services) {
     /** Call after deleting tokens of `userId`. Sockets whose token still exists stay connected. */
     disconnectRevokedTokens: (userId) => relay.runEverywhere("checkTokens", userId),
 
-    /** Without `httpServer`, as in a command, this process only announces. */
-    async start(httpServer) {
+    /** The default `httpServer` never listens: a command only announces. */
+    async start(httpServer = http.createServer()) {
       await relay.start();
-      if (httpServer) io.attach(httpServer);
-      const checkAllTokens = () => disconnectEndedSockets(services, registry.listAllSockets());
-      tokenCheckTimer = setInterval(runInBackground, TOKEN_CHECK_INTERVAL_MS, checkAllTokens);
+      io.attach(httpServer);
+      const checkTokens = () => checkDueSockets(services, registry.listAllSockets());
+      tokenCheckTimer = setInterval(runInBackground, TOKEN_CHECK_INTERVAL_MS, checkTokens);
     },
 
     /** Closes the transports, so that the apps reconnect to another process. */

@@ -1,11 +1,11 @@
 import { buildMatchRuleSql } from "../vacancies/match-rule-sql.js";
 
-export async function listValidTokenHashes(db, tokenHashes, now) {
-  const rows = await db.queryRows(
-    "SELECT token_hash FROM access_tokens WHERE token_hash = ANY($1) AND expires_at > $2",
+export function listValidTokens(db, tokenHashes, now) {
+  return db.queryRows(
+    `SELECT encode(token_hash, 'hex') AS hex_hash, expires_at
+     FROM access_tokens WHERE token_hash = ANY($1) AND expires_at > $2`,
     [tokenHashes, now],
   );
-  return rows.map((row) => row.tokenHash);
 }
 
 /** Resolves with `{ userId, vacancyIds }` for each client, responder and conversation party. */

@@ -73,11 +73,12 @@ export function createRelay({ settings, logger }, { io, handlers }) {
     },
 
     async stop() {
+      if (!pool) return;
       flushBatch();
       const closingPool = pool;
       pool = undefined;
       await io.close();
-      await closingPool?.close();
+      await closingPool.close();
     },
   };
 }
