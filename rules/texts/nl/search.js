@@ -1,1 +1,1 @@
-export default {};
+export default { validation: { dateUntilBeforeFrom: "Kies een datum op of na de begindatum." } };

@@ -1,0 +1,120 @@
+import { DISTANCE_STEP_KM, RATE_STEP_EUROS } from "@aflos/rules/search-filters";
+import { DUTCH_TIME_ZONE } from "@aflos/rules/time";
+import { selectCallerSql } from "../accounts/caller-sql.js";
+import { buildDistanceSql } from "../vacancies/distance-sql.js";
+import { buildDayStartSql, buildMatchRuleSql } from "../vacancies/match-rule-sql.js";
+import { buildListedVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
+import { buildAfterCursorSql, buildOrderBySql } from "./sort-orders-sql.js";
+
+// Every statement in this file has the current time as $1, and the relations locum and wishes.
+const MATCH_RULE = buildMatchRuleSql({
+  vacancy: "vacancies",
+  locum: "locum",
+  wishes: "wishes",
+  now: "$1",
+});
+
+// A second look-up, so that finding a page reads only an index, and only its rows are fetched.
+const ITEM_JSON = `(
+  SELECT to_json(item)
+  FROM (
+    SELECT ${buildListedVacancyColumnsSql({ vacancy: "listed", viewer: "locum", now: "$1" })}
+    FROM vacancies AS listed WHERE listed.id = vacancies.id
+  ) AS item
+)`;
+
+/** One text with a line of JSON per vacancy; `matches` holds the FROM and WHERE clauses. */
+function buildJsonLinesSql({ matches, sort, rowCount }) {
+  return `array_to_string(
+    ARRAY(SELECT ${ITEM_JSON} ${matches} ORDER BY ${buildOrderBySql(sort)} LIMIT ${rowCount}),
+    E'\\n'
+  )`;
+}
+
+const FEED_MATCHES = `FROM vacancies WHERE ${MATCH_RULE} AND ${buildAfterCursorSql("newest", 4)}`;
+const FEED_START_CURSOR = ["infinity", "0"];
+const SELECT_FEED = {
+  name: "select-feed",
+  text: `
+    SELECT locum.id, locum.roles, locum.language, locum.token_expires_at,
+           ${buildJsonLinesSql({ matches: FEED_MATCHES, sort: "newest", rowCount: "$3" })} AS json_lines
+    FROM (${selectCallerSql({ tokenHash: "$2", now: "$1" })}) AS locum
+    JOIN preferences AS wishes ON wishes.user_id = locum.id`,
+};
+
+/** Resolves with the caller's row plus `jsonLines`, or with undefined for an invalid token. */
+export function selectCallerAndFeed(db, { now, tokenHash, rowCount, after = FEED_START_CURSOR }) {
+  return db.queryRow(SELECT_FEED, [now, tokenHash, rowCount, ...after]);
+}
+
+// Searches are not prepared statements: their best plan depends on the filter values.
+const SEARCH_MATCHES = `
+  FROM vacancies,
+    (SELECT $2::bigint AS id, $3::float8 AS home_lat, $4::float8 AS home_lng) AS locum,
+    (SELECT $5::text[] AS types, $6::integer AS max_distance_km, $7::date AS date_from,
+            $8::integer AS min_positions, $9::numeric AS min_rate) AS wishes
+  WHERE ${MATCH_RULE}
+    AND vacancies.start_at < coalesce(${buildDayStartSql("$10::date + 1")}, 'infinity')`;
+
+function listSearchValues({ now, locum, filters }) {
+  return [
+    now,
+    locum.id,
+    locum.homeLat,
+    locum.homeLng,
+    filters.types,
+    filters.maxDistanceKm,
+    filters.dateFrom,
+    filters.minPositions,
+    filters.minRate,
+    filters.dateUntil,
+  ];
+}
+
+export async function selectSearchJsonLines(db, search, { sort, rowCount, after }) {
+  const matches = after ? `${SEARCH_MATCHES} AND ${buildAfterCursorSql(sort, 12)}` : SEARCH_MATCHES;
+  const { jsonLines } = await db.queryRow(
+    `SELECT ${buildJsonLinesSql({ matches, sort, rowCount: "$11" })} AS json_lines`,
+    [...listSearchValues(search), rowCount, ...(after ?? [])],
+  );
+  return jsonLines;
+}
+
+/** Resolves with `{ type, count }` for each type that has a match. */
+export function countMatchesByType(db, search) {
+  return db.queryRows(
+    `SELECT vacancies.type, count(*)::integer AS count ${SEARCH_MATCHES} GROUP BY vacancies.type`,
+    listSearchValues(search),
+  );
+}
+
+const DISTANCE = buildDistanceSql({ vacancy: "vacancies", locum: "locum" });
+const START_DATE = `(vacancies.start_at AT TIME ZONE '${DUTCH_TIME_ZONE}')::date`;
+
+// Per filter, the narrowest value that admits a vacancy, and the order from narrow to wide.
+const THRESHOLDS = {
+  maxDistanceKm: {
+    sql: `ceil(${DISTANCE} / ${DISTANCE_STEP_KM}::float8) * ${DISTANCE_STEP_KM}`,
+    direction: "ASC",
+  },
+  minRate: {
+    sql: `floor(vacancies.rate_per_hour / ${RATE_STEP_EUROS}) * ${RATE_STEP_EUROS}`,
+    direction: "DESC",
+  },
+  dateFrom: { sql: START_DATE, direction: "DESC" },
+  dateUntil: { sql: START_DATE, direction: "ASC" },
+  minPositions: { sql: "vacancies.positions - vacancies.positions_filled", direction: "DESC" },
+};
+
+/**
+ * Resolves with `{ value, count }`: the narrowest value of `filterName` that admits any match of
+ * `search`, and how many it admits. Resolves with undefined if `search` has no match.
+ */
+export function findNarrowestValue(db, search, filterName) {
+  const { sql, direction } = THRESHOLDS[filterName];
+  return db.queryRow(
+    `SELECT ${sql} AS value, count(*)::integer AS count ${SEARCH_MATCHES}
+     GROUP BY value ORDER BY value ${direction} LIMIT 1`,
+    listSearchValues(search),
+  );
+}

@@ -1,0 +1,50 @@
+import { calendarDateSchema, createQueryNumberSchema, failWith } from "@aflos/rules/schemas/common";
+import { filtersSchema } from "@aflos/rules/schemas/search";
+import { DEFAULT_FILTERS, DEFAULT_SORT_ORDER, SORT_ORDERS } from "@aflos/rules/search-filters";
+import { z } from "zod";
+import { createPagingFields } from "../http/paging.js";
+import { SORT_DEFINITIONS } from "./sort-orders-sql.js";
+
+function createCursorSchema(sort) {
+  const valueSchemas = SORT_DEFINITIONS[sort].keys.map((key) => key.schema);
+  return z.strictObject({ sort: z.literal(sort), after: z.tuple(valueSchemas) });
+}
+
+function splitList(text) {
+  return text
+    .split(",")
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
+function hasOrderedDates({ dateFrom, dateUntil }) {
+  return !dateFrom || !dateUntil || dateFrom <= dateUntil;
+}
+
+const { types, maxDistanceKm, minRate, minPositions } = filtersSchema.shape;
+
+export const filterQuerySchema = z
+  .strictObject({
+    types: z.string().transform(splitList).pipe(types).default(DEFAULT_FILTERS.types),
+    maxDistanceKm: createQueryNumberSchema(maxDistanceKm).optional(),
+    minRate: createQueryNumberSchema(minRate).default(DEFAULT_FILTERS.minRate),
+    dateFrom: calendarDateSchema.optional(),
+    dateUntil: calendarDateSchema.optional(),
+    minPositions: createQueryNumberSchema(minPositions).default(DEFAULT_FILTERS.minPositions),
+  })
+  .refine(hasOrderedDates, { ...failWith("dateUntilBeforeFrom"), path: ["dateUntil"] });
+
+export const searchQuerySchema = filterQuerySchema
+  .safeExtend({
+    sort: z.enum(SORT_ORDERS).default(DEFAULT_SORT_ORDER),
+    ...createPagingFields(z.union(SORT_ORDERS.map(createCursorSchema))),
+  })
+  .refine(({ cursor, sort }) => !cursor || cursor.sort === sort, {
+    ...failWith("cursor"),
+    path: ["cursor"],
+  });
+
+export const feedQuerySchema = z.strictObject({
+  matching: z.literal("me"),
+  ...createPagingFields(createCursorSchema("newest")),
+});
