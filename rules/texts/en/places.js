@@ -1,1 +1,5 @@
-export default {};
+export default {
+  errors: {
+    no_town_nearby: "You seem to be outside the Netherlands. Type a Dutch place instead.",
+  },
+};

@@ -1,1 +1,5 @@
-export default {};
+export default {
+  errors: {
+    no_town_nearby: "Je lijkt buiten Nederland te zijn. Typ een Nederlandse plaats.",
+  },
+};
