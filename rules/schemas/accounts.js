@@ -88,19 +88,22 @@ export const identityFields = {
   practiceName: createClearableTextSchema(MAX_NAME_LENGTH),
 };
 
-export const practiceNameCheck = z.refine(
-  ({ roles, practiceName }) => !roles.includes("client") || practiceName !== null,
-  {
-    error: "validation.practiceName",
-    path: ["practiceName"],
-    // Also runs when another field is invalid, so that a form shows all its errors at once.
-    when: ({ value }) => Array.isArray(value?.roles),
-  },
-);
+/**
+ * Add this to a form's schema with `.and()`. As a refinement it would be skipped while another
+ * field is invalid, and the form would not show all its errors at once.
+ */
+export const practiceNameRule = z
+  .looseObject({})
+  .refine(
+    ({ roles, practiceName }) =>
+      ![roles].flat().includes("client") || /\S/.test(practiceName ?? ""),
+    { ...failWith("practiceName"), path: ["practiceName"] },
+  )
+  .transform(() => ({}));
 
 const profileFields = { ...identityFields, bigNumber: bigNumberSchema, phone: phoneSchema };
 
-export const profileSchema = z.object(profileFields).check(practiceNameCheck);
+export const profileSchema = z.object(profileFields).and(practiceNameRule);
 
 export const accountChangesSchema = z
   .strictObject({

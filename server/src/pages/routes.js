@@ -2,7 +2,7 @@ import {
   codeSchema,
   emailSchema,
   identityFields,
-  practiceNameCheck,
+  practiceNameRule,
 } from "@aflos/rules/schemas/accounts";
 import express from "express";
 import { z } from "zod";
@@ -23,7 +23,7 @@ const signUpSchema = z
     email: emailSchema,
     password: uncommonPasswordSchema,
   })
-  .check(practiceNameCheck);
+  .and(practiceNameRule);
 
 const SIGN_UP_FLOW = {
   purpose: "signUp",

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { after, before, test } from "node:test";
 import { bookLocum, publishVacancy } from "../../support/fixtures.js";
 import { startTestServer } from "../../support/test-server.js";
 import { buildSignUpFields, createPageClient } from "./page-client.js";
@@ -27,7 +27,7 @@ const otherUser = await server.createLocum({
   bigNumber: "19011112201",
 });
 
-async function useEveryFeature() {
+async function exerciseEveryFeature() {
   await user.api.put("/device-token", { token: DEVICE_TOKEN, platform: "ios" });
   await user.api.put("/preferences", { notifyPush: true, minRate: 110 });
   await user.api.post("/calendar-link");
@@ -53,8 +53,12 @@ async function useEveryFeature() {
   await browser.openAndSubmit("/sign-up", buildSignUpFields({ email, displayName }));
   await server.anonymousApi.request("POST", "/auth/sign-in", { email, password: "mistyped" });
 }
-await useEveryFeature();
-const dataExport = await user.api.get("/account/export");
+
+let dataExport;
+before(async () => {
+  await exerciseEveryFeature();
+  dataExport = await user.api.get("/account/export");
+});
 
 /** Resolves with those of `values` that occur in any table, the job queue's included. */
 async function findStoredValues(values) {
