@@ -44,6 +44,8 @@ export default defineConfig([
   {
     files: ["server/**", "dev/**", "test/**", "bench/**", "**/*.config.js"],
     languageOptions: { globals: globals.node },
+    // These rules concern variables that Metro inlines.
+    rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
   },
   { files: ["test/app/**"], languageOptions: { globals: globals.jest } },
   {
