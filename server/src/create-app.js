@@ -5,6 +5,7 @@ import { mountRoutes } from "./http/mount-routes.js";
 import { createRequestLogger } from "./http/request-logger.js";
 import { createSecurityHeaders } from "./http/security-headers.js";
 import { createWebAppRouter } from "./http/web-app.js";
+import { createUnsubscribeRouter } from "./notifications/unsubscribe-routes.js";
 import { createPageRouter } from "./pages/routes.js";
 
 /** `middleware` runs before every route; `webBuildDirectory` is served under /app/. */
@@ -17,7 +18,7 @@ export function createApp(context, { middleware = [], webBuildDirectory } = {}) 
   app.use(createRequestLogger(context), createSecurityHeaders(context.settings), ...middleware);
   mountRoutes(app, context, API_ROUTES);
   app.use("/app", createWebAppRouter(webBuildDirectory));
-  app.use(createPageRouter(context));
+  app.use(createUnsubscribeRouter(context), createPageRouter(context));
   app.use(rejectUnknownRoute, createErrorHandler(context));
   return app;
 }

@@ -12,7 +12,7 @@ export function createServices(settings, logger = createLogger()) {
     logger,
     clock: systemClock,
     db: createDatabase({ connectionString: settings.databaseUrl, logger }),
-    mailer: createSmtpMailer(settings, logger),
+    mailer: createSmtpMailer({ smtpUrl: settings.smtpUrl, mailFrom: settings.mailFrom, logger }),
     pushSender:
       settings.pushGatewayUrl &&
       createGorushSender({ gatewayUrl: settings.pushGatewayUrl, logger }),

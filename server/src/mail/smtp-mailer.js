@@ -3,10 +3,9 @@ import { createTransport } from "nodemailer";
 
 const BULK_CONNECTION_COUNT = 20;
 export const PRIORITY_CONNECTION_COUNT = 5;
-const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
-const SOCKET_TIMEOUT_MS = 30 * SECOND_MS;
+const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
 
-function createPool({ smtpUrl, mailFrom }, maxConnections) {
+function createPool({ smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS }, maxConnections) {
   const pool = createTransport(
     {
       url: smtpUrl,
@@ -15,9 +14,9 @@ function createPool({ smtpUrl, mailFrom }, maxConnections) {
       maxMessages: Infinity,
       // A requeue after a dropped connection could deliver a mail twice.
       maxRequeues: 0,
-      connectionTimeout: CONNECTION_TIMEOUT_MS,
-      greetingTimeout: CONNECTION_TIMEOUT_MS,
-      socketTimeout: SOCKET_TIMEOUT_MS,
+      connectionTimeout: timeoutMs,
+      greetingTimeout: timeoutMs,
+      socketTimeout: timeoutMs,
     },
     { from: mailFrom, headers: { "Auto-Submitted": "auto-generated" } },
   );
@@ -39,9 +38,9 @@ function classifyFailure({ responseCode, command }, hasSentContent) {
 }
 
 /** Bulk mail has its own connections, so that no other mail waits behind an alert run. */
-export function createSmtpMailer(settings, logger) {
-  const bulkPool = createPool(settings, BULK_CONNECTION_COUNT);
-  const priorityPool = createPool(settings, PRIORITY_CONNECTION_COUNT);
+export function createSmtpMailer({ logger, ...options }) {
+  const bulkPool = createPool(options, BULK_CONNECTION_COUNT);
+  const priorityPool = createPool(options, PRIORITY_CONNECTION_COUNT);
 
   return {
     /**

@@ -27,7 +27,7 @@ const LANES = {
 };
 
 function defineQueues(context, signal) {
-  const { db, clock, pushSender } = context;
+  const { db, clock } = context;
   const laneQueues = Object.entries(LANES).map(([name, lane]) => ({
     name,
     concurrency: lane.concurrency,
@@ -42,7 +42,8 @@ function defineQueues(context, signal) {
     {
       name: "alert_runs",
       concurrency: 2,
-      claimWork: () => expandNextAlertRun(db, { hasPush: Boolean(pushSender), now: clock.now() }),
+      claimWork: () =>
+        expandNextAlertRun(db, { hasPush: Boolean(context.pushSender), now: clock.now() }),
     },
     { name: "message_notices", claimWork: () => expandMessageNotices(db, clock.now()) },
     { name: "abandoned_deliveries", claimWork: () => recoverAbandonedDeliveries(context) },
