@@ -31,7 +31,12 @@ function buildJsonLinesSql({ matches, sort, rowCount }) {
   )`;
 }
 
-const FEED_MATCHES = `FROM vacancies WHERE ${MATCH_RULE} AND ${buildAfterCursorSql("newest", 4)}`;
+// The planner cannot see the wishes, so it expects one match and finds all indexes equally cheap.
+// The subquery hides the cursor too, which makes the index in feed order the cheapest on every page.
+const FEED_MATCHES = `
+  FROM vacancies
+  WHERE ${MATCH_RULE}
+    AND (vacancies.created_at, vacancies.id) < (SELECT $4::timestamptz, $5::bigint)`;
 const FEED_START_CURSOR = ["infinity", "0"];
 const SELECT_FEED = {
   name: "select-feed",
@@ -54,7 +59,7 @@ const SEARCH_MATCHES = `
     (SELECT $5::text[] AS types, $6::integer AS max_distance_km, $7::date AS date_from,
             $8::integer AS min_positions, $9::numeric AS min_rate) AS wishes
   WHERE ${MATCH_RULE}
-    AND vacancies.start_at < coalesce(${buildDayStartSql("$10::date + 1")}, 'infinity')`;
+    AND ($10::date IS NULL OR vacancies.start_at < ${buildDayStartSql("$10::date + 1")})`;
 
 function listSearchValues({ now, locum, filters }) {
   return [

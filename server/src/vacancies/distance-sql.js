@@ -6,10 +6,11 @@ const KM_PER_DEGREE = 111;
 
 /** The haversine distance in whole km, rounded half up; NULL if the locum has no home. */
 export function buildDistanceSql({ vacancy, locum }) {
-  const haversine = `
-    sin(radians(${vacancy}.lat - ${locum}.home_lat) / 2) ^ 2
+  const haversine = `(
+    1 - cos(radians(${vacancy}.lat - ${locum}.home_lat))
     + cos(radians(${locum}.home_lat)) * cos(radians(${vacancy}.lat))
-      * sin(radians(${vacancy}.lng - ${locum}.home_lng) / 2) ^ 2`;
+      * (1 - cos(radians(${vacancy}.lng - ${locum}.home_lng)))
+  ) / 2`;
   // round() of a float rounds half to even, hence floor.
   return `
     CASE WHEN ${locum}.home_lat IS NOT NULL
@@ -18,12 +19,12 @@ export function buildDistanceSql({ vacancy, locum }) {
 }
 
 /**
- * True if the distance is at most the SQL expression `maxDistanceKm` (200 or less), or if either
- * is NULL. The bounding box lets an index reject most rows before any trigonometry.
+ * True for a square that holds every vacancy within the SQL expression `maxDistanceKm` (200 or
+ * less); unbounded if that or the home is NULL. An index evaluates it before any trigonometry.
  */
-export function buildWithinDistanceSql({ vacancy, locum, maxDistanceKm }) {
+export function buildBoundingBoxSql({ vacancy, locum, maxDistanceKm }) {
   const latMargin = `((${maxDistanceKm}::float8 + 0.5) / ${KM_PER_DEGREE})`;
-  // NULL, so unbounded, where the box could wrap around a pole or the antimeridian.
+  // NULL where the box could wrap around a pole or the antimeridian.
   const lngMargin = `
     CASE WHEN abs(${locum}.home_lat) < 80 AND abs(${locum}.home_lng) < 160
       THEN ${latMargin} / cos(radians(abs(${locum}.home_lat) + ${latMargin}))
@@ -32,6 +33,5 @@ export function buildWithinDistanceSql({ vacancy, locum, maxDistanceKm }) {
     ${vacancy}.lat >= coalesce(${locum}.home_lat - ${latMargin}, -90)
     AND ${vacancy}.lat <= coalesce(${locum}.home_lat + ${latMargin}, 90)
     AND ${vacancy}.lng >= coalesce(${locum}.home_lng - ${lngMargin}, -180)
-    AND ${vacancy}.lng <= coalesce(${locum}.home_lng + ${lngMargin}, 180)
-    AND (${buildDistanceSql({ vacancy, locum })} <= ${maxDistanceKm}) IS NOT FALSE`;
+    AND ${vacancy}.lng <= coalesce(${locum}.home_lng + ${lngMargin}, 180)`;
 }

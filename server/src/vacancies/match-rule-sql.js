@@ -1,5 +1,5 @@
 import { DUTCH_TIME_ZONE } from "@aflos/rules/time";
-import { buildWithinDistanceSql } from "./distance-sql.js";
+import { buildBoundingBoxSql, buildDistanceSql } from "./distance-sql.js";
 
 /** The instant of 00:00 Dutch time on the SQL expression `date`. */
 export function buildDayStartSql(date) {
@@ -17,19 +17,27 @@ export function buildDayStartSql(date) {
  * - `wishes`: types, max_distance_km (NULL for no limit), date_from, min_positions, min_rate
  */
 export function buildMatchRuleSql({ vacancy, locum, wishes, now }) {
+  const maxDistanceKm = `${wishes}.max_distance_km`;
+  // coalesce admits a NULL distance or limit. It also hides its three conditions from the planner,
+  // which would underestimate each of them and then sort all matches to return one page.
   return `
     ${vacancy}.status = 'open'
-    AND ${vacancy}.end_at > ${now}
     AND (cardinality(${wishes}.types) = 0 OR ${vacancy}.type = ANY (${wishes}.types))
-    AND ${buildWithinDistanceSql({ vacancy, locum, maxDistanceKm: `${wishes}.max_distance_km` })}
-    AND ${vacancy}.start_at >= coalesce(${buildDayStartSql(`${wishes}.date_from`)}, '-infinity')
-    AND ${vacancy}.positions - ${vacancy}.positions_filled >= ${wishes}.min_positions
+    AND (${wishes}.date_from IS NULL
+         OR ${vacancy}.start_at >= ${buildDayStartSql(`${wishes}.date_from`)})
     AND ${vacancy}.rate_per_hour >= ${wishes}.min_rate
+    AND ${buildBoundingBoxSql({ vacancy, locum, maxDistanceKm })}
+    AND coalesce(
+      ${vacancy}.end_at > ${now}
+        AND ${vacancy}.positions - ${vacancy}.positions_filled >= ${wishes}.min_positions
+        AND ${buildDistanceSql({ vacancy, locum })} <= ${maxDistanceKm},
+      true
+    )
     AND ${vacancy}.client_id <> ${locum}.id
     AND NOT EXISTS (
-      SELECT FROM blocks WHERE blocker_id = ${locum}.id AND blocked_id = ${vacancy}.client_id
-    )
-    AND NOT EXISTS (
-      SELECT FROM blocks WHERE blocked_id = ${locum}.id AND blocker_id = ${vacancy}.client_id
+      SELECT
+      FROM (SELECT blocker_id, blocked_id FROM blocks
+            UNION ALL SELECT blocked_id, blocker_id FROM blocks) AS pairs (locum_id, client_id)
+      WHERE pairs.locum_id = ${locum}.id AND pairs.client_id = ${vacancy}.client_id
     )`;
 }
