@@ -5,6 +5,8 @@ export default {
     endNotAfterStart: "The end must be after the start.",
     shiftTooLong: "A shift lasts at most {{max}} hours.",
     skippedTime: "That time does not exist: the clocks go forward that night.",
+    chooseLocation: "Choose a location from the suggestions.",
+    chooseShiftType: "Choose a shift type.",
     closeWithChanges: "Close a posting or change it, but not both at once.",
     repeatDateCount: "Choose 1 to {{max}} dates.",
     repeatInPast: "On {{date}} this shift would start in the past.",

@@ -5,6 +5,8 @@ export default {
     endNotAfterStart: "Het einde moet na het begin liggen.",
     shiftTooLong: "Een dienst duurt maximaal {{max}} uur.",
     skippedTime: "Die tijd bestaat niet: de klok gaat die nacht vooruit.",
+    chooseLocation: "Kies een locatie uit de suggesties.",
+    chooseShiftType: "Kies een soort dienst.",
     closeWithChanges: "Sluit een vacature of wijzig hem, maar niet allebei tegelijk.",
     repeatDateCount: "Kies 1 tot en met {{max}} datums.",
     repeatInPast: "Op {{date}} zou deze dienst in het verleden beginnen.",

@@ -30,7 +30,8 @@ export function findPostings(db, { clientId, now, period, cursor = [0, 0, 0], ro
      JOIN vacancies ON vacancies.id = page.id
      LEFT JOIN alert_counts ON alert_counts.vacancy_id = page.id
      CROSS JOIN LATERAL (
-       SELECT (count(*) FILTER (WHERE responses.status = 'sent'))::int AS new_response_count,
+       SELECT count(*) FILTER (WHERE responses.status = 'sent' AND end_at > $2)::int
+                AS new_response_count,
               count(*)::int AS waiting_response_count
        FROM responses
        WHERE responses.vacancy_id = page.id AND responses.status IN ('sent', 'viewed')

@@ -3,6 +3,8 @@ import {
   postingChangesSchema,
   postingCountsSchema,
   postingInputSchema,
+  reachQuerySchema,
+  reachSchema,
   recentLocationSchema,
   repeatInputSchema,
   revokedKeySchema,
@@ -12,6 +14,7 @@ import { vacancySchema } from "@aflos/rules/schemas/vacancies";
 import { getRequestLanguage } from "../http/language.js";
 import { closeVacancy, deleteVacancy } from "./close-vacancy.js";
 import { editVacancy } from "./edit-vacancy.js";
+import { estimateReach } from "./estimate-reach.js";
 import { countPostings } from "./list-postings.js";
 import { findRecentLocations } from "./posting-list-queries.js";
 import { postVacancy } from "./publish-vacancies.js";
@@ -88,6 +91,16 @@ export const vacancyRoutes = [
     handle: async (context, { caller, body }) => ({
       vacancy: await revokePublishKey(context, { ...body, clientId: caller.id }),
     }),
+  },
+  {
+    method: "get",
+    path: "/postings/reach",
+    summary: "Count the locums whose wishes a shift would match",
+    access: "client",
+    query: reachQuerySchema,
+    response: reachSchema,
+    handle: (context, { caller, query }) =>
+      estimateReach(context, { clientId: caller.id, shift: query }),
   },
   {
     method: "get",
