@@ -19,7 +19,9 @@ function applyChanges(original, changes) {
 
 function listNoticeKinds(original, edited) {
   const kinds = [];
-  if (edited.termsVersion !== original.termsVersion) kinds.push("terms_changed");
+  if (requiresConfirmation(original, edited) || edited.ratePerHour > original.ratePerHour) {
+    kinds.push("terms_changed");
+  }
   if (edited.status !== original.status) {
     kinds.push(edited.status === "filled" ? "vacancy_filled" : "vacancy_reopened");
   }

@@ -46,6 +46,12 @@ test("a rate cut notifies the waiting responder", async () => {
   assertOnlyWaitingLocumIsMailed(mails, /changed/i);
 });
 
+test("a higher rate notifies the waiting and the booked responder", async () => {
+  await bookAnotherLocum();
+  const mails = await listMailsCausedBy(() => editVacancy({ ratePerHour: 150 }));
+  assert.equal(mails.length, 2);
+});
+
 test("a new explanation notifies nobody", async () => {
   assert.deepEqual(await listMailsCausedBy(() => editVacancy({ explanation: "Gate 2" })), []);
 });
