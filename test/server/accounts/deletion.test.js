@@ -8,7 +8,7 @@ import {
 } from "../../support/fixtures.js";
 import { startTestServer } from "../../support/test-server.js";
 import { waitUntil } from "../../support/wait-until.js";
-import { getSignInStatus } from "./page-client.js";
+import { getSignInStatus } from "../../support/page-client.js";
 
 const server = await startTestServer();
 after(() => server.stop());

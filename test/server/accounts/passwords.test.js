@@ -11,7 +11,7 @@ import {
   NEW_PASSWORD,
   normalizePage,
   readMailedCode,
-} from "./page-client.js";
+} from "../../support/page-client.js";
 
 const server = await startTestServer();
 after(() => server.stop());

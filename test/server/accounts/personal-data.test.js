@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { bookLocum, publishVacancy } from "../../support/fixtures.js";
 import { startTestServer } from "../../support/test-server.js";
-import { buildSignUpFields, createPageClient } from "./page-client.js";
+import { buildSignUpFields, createPageClient } from "../../support/page-client.js";
 
 const PERSONAL_DETAILS = {
   email: "quirine@example.test",

@@ -16,7 +16,7 @@ import {
   getWrongCode,
   normalizePage,
   readMailedCode,
-} from "./page-client.js";
+} from "../../support/page-client.js";
 
 const server = await startTestServer();
 after(() => server.stop());
