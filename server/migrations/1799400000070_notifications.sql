@@ -26,6 +26,7 @@ CREATE TABLE alert_log (
   sent_at timestamptz(3),
   PRIMARY KEY (vacancy_id, user_id, channel)
 );
+CREATE INDEX alert_log_by_user ON alert_log (user_id);
 
 CREATE TABLE alert_counts (
   vacancy_id bigint PRIMARY KEY,
