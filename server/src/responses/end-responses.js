@@ -11,16 +11,40 @@ function getEndingMove(response, userId) {
   return response.isBooking ? "release" : "decline";
 }
 
-/** Locks all vacancies before any user, because moves made one by one would interleave them. */
-async function lockAffectedRows(transaction, scope) {
-  const { userId, counterpartId, now } = scope;
-  const responses = await listEndableResponses(transaction, scope);
+async function listAffectedRows({ clock }, transaction, scope) {
+  const { userId, counterpartId } = scope;
+  const now = clock.now();
+  const responses = await listEndableResponses(transaction, { ...scope, now });
   // Deletion and suspension close these postings later in the same transaction.
   const postingIds = counterpartId
     ? []
     : await listActivePostingIds(transaction, { clientId: userId, now });
-  await lockVacancies(transaction, [...postingIds, ...responses.map((row) => row.vacancyId)]);
-  await lockUsers(transaction, [userId, counterpartId, ...responses.map((row) => row.locumId)]);
+  return {
+    responses,
+    vacancyIds: new Set([...postingIds, ...responses.map((row) => row.vacancyId)]),
+    userIds: new Set([userId, counterpartId ?? userId, ...responses.map((row) => row.locumId)]),
+  };
+}
+
+function isSubset(values, superset) {
+  return [...values].every((value) => superset.has(value));
+}
+
+/**
+ * Locks all vacancies before any user, because moves made one by one would interleave them.
+ * If rows were added while it waited, it releases its locks and starts again.
+ */
+async function lockEndableResponses(context, transaction, scope) {
+  await transaction.execute("SAVEPOINT before_locking");
+  const locked = await listAffectedRows(context, transaction, scope);
+  await lockVacancies(transaction, [...locked.vacancyIds]);
+  await lockUsers(transaction, [...locked.userIds]);
+
+  const { responses, vacancyIds, userIds } = await listAffectedRows(context, transaction, scope);
+  if (isSubset(vacancyIds, locked.vacancyIds) && isSubset(userIds, locked.userIds))
+    return responses;
+  await transaction.execute("ROLLBACK TO SAVEPOINT before_locking");
+  return lockEndableResponses(context, transaction, scope);
 }
 
 /**
@@ -31,11 +55,7 @@ async function lockAffectedRows(transaction, scope) {
 export async function endResponsesOfUser(context, transaction, options) {
   const { userId, counterpartId, includeBookings = false } = options;
   const scope = { userId, counterpartId, includeBookings };
-  await lockAffectedRows(transaction, { ...scope, now: context.clock.now() });
-
-  // Listed again, because responses may have changed while the locks were awaited.
-  const responses = await listEndableResponses(transaction, { ...scope, now: context.clock.now() });
-  for (const response of responses) {
+  for (const response of await lockEndableResponses(context, transaction, scope)) {
     await applyMove(context, transaction, {
       responseId: response.id,
       userId,

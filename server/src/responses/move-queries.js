@@ -1,7 +1,7 @@
 // Every move locks the vacancy, then the locum's users row, and only then changes the response.
 // Any other order deadlocks, and without the second lock two clients can book one locum at once.
 import { isBlockedSql } from "../moderation/block-sql.js";
-import { buildActiveBookingSql, IS_WAITING_SQL, RESPONSE_COLUMNS_SQL } from "./response-sql.js";
+import { IS_WAITING_SQL, RESPONSE_COLUMNS_SQL } from "./response-sql.js";
 
 export function lockVacancies(transaction, vacancyIds) {
   return transaction.queryRows(
@@ -86,7 +86,7 @@ export function updateConfirmedTerms(db, { responseId, version, terms }) {
   );
 }
 
-/** Lists the waiting responses of `userId` in either role, then its active bookings if included. */
+/** Lists the waiting responses of `userId` in either role, then its bookings, until they end. */
 export function listEndableResponses(db, { userId, counterpartId, includeBookings, now }) {
   const selectForRole = (userColumn, counterpartColumn) => `
     SELECT responses.id, responses.vacancy_id, responses.locum_id,
@@ -94,7 +94,8 @@ export function listEndableResponses(db, { userId, counterpartId, includeBooking
     FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
     WHERE ${userColumn} = $1
       AND ($2::bigint IS NULL OR ${counterpartColumn} = $2)
-      AND (${IS_WAITING_SQL} OR ($3 AND ${buildActiveBookingSql("$4")}))`;
+      AND (${IS_WAITING_SQL} OR ($3 AND responses.status = 'accepted'))
+      AND vacancies.end_at > $4 AND vacancies.removed_at IS NULL`;
   return db.queryRows(
     `${selectForRole("responses.locum_id", "vacancies.client_id")}
      UNION ALL

@@ -2,9 +2,16 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { publishVacancy, respondToVacancy } from "../../support/fixtures.js";
 import { startTestServer } from "../../support/test-server.js";
-import { createBookedScenario, createWaitingScenario, EVENING, setStatus } from "./support.js";
+import {
+  createBookedScenario,
+  createWaitingScenario,
+  EVENING,
+  setStatus,
+  suppressAlerts,
+} from "./support.js";
 
 const server = await startTestServer();
+await suppressAlerts(server);
 after(() => server.stop());
 
 /** Returns the values of every content line named `name`. Any line break ends a line. */

@@ -16,9 +16,11 @@ import {
   recordNotices,
   requestStatus,
   setStatus,
+  suppressAlerts,
 } from "./support.js";
 
 const server = await startTestServer();
+await suppressAlerts(server);
 const listNoticeKinds = await recordNotices(server);
 after(() => server.stop());
 beforeEach(() => server.clock.setTime(TEST_START_TIME));
@@ -158,6 +160,7 @@ test("a vacancy that reopens alerts a locum who joined while it was filled", asy
   const { client, vacancy, response } = await createBookedScenario(server);
   await waitUntil(async () => (await server.db.execute("SELECT FROM alert_runs")) === 0);
   const newLocum = await server.createLocum();
+  await newLocum.api.put("/preferences", { minRate: 0 });
   await requestRelease(client, response);
 
   const alert = await waitUntil(() =>
@@ -184,4 +187,11 @@ test("a booking that ends with the client's account has its own notice", async (
   await endResponses({ userId: client.id, includeBookings: true });
   const kinds = await listNoticeKinds(locum, vacancy);
   assert.deepEqual(kinds, ["response_accepted", "client_account_deleted"]);
+});
+
+test("ending a client's responses leaves those to past shifts alone", async () => {
+  const { client, locum, vacancy } = await createWaitingScenario(server);
+  server.clock.setTime(AFTER_THE_SHIFT);
+  await endResponses({ userId: client.id, includeBookings: true });
+  assert.deepEqual(await listNoticeKinds(locum, vacancy), []);
 });

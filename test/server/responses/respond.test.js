@@ -12,9 +12,11 @@ import {
   requestRespond,
   requestStatus,
   setStatus,
+  suppressAlerts,
 } from "./support.js";
 
 const server = await startTestServer();
+await suppressAlerts(server);
 after(() => server.stop());
 beforeEach(() => server.clock.setTime(TEST_START_TIME));
 

@@ -72,3 +72,8 @@ export async function recordNotices({ db }) {
     return rows.map((row) => row.kind);
   };
 }
+
+/** Otherwise every vacancy would alert all the locums of the file's earlier tests. */
+export function suppressAlerts({ db }) {
+  return db.execute("ALTER TABLE preferences ALTER min_rate SET DEFAULT 300");
+}
