@@ -17,9 +17,10 @@ import { waitForDeliveries } from "./wait-for-deliveries.js";
 /**
  * Starts the real server in this process, with a new database, a mail inbox and a test clock.
  * `environment` overrides settings, `standIns` overrides services, `appOptions` goes to createApp.
+ * `database` replaces the new database, and is likewise dropped by `stop`.
  */
-export async function startTestServer({ environment, standIns, appOptions } = {}) {
-  const database = await createTemporaryDatabase();
+export async function startTestServer({ environment, standIns, appOptions, ...options } = {}) {
+  const database = options.database ?? (await createTemporaryDatabase());
   const inbox = await startMailInbox();
   const settings = readSettings(
     await createTestEnvironment({
