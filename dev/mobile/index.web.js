@@ -1,0 +1,9 @@
+import "../../mobile/adapters/browserSetup";
+import { registerRootComponent } from "expo";
+import { App } from "@/app/App";
+import { browserServices } from "../../mobile/adapters/browserServices";
+import { standIns } from "./standIns";
+
+const services = { ...browserServices, ...standIns };
+
+registerRootComponent(() => <App services={services} />);

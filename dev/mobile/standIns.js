@@ -1,0 +1,2 @@
+/** The services that the dev entries hand to the app instead of the real adapters. */
+export const standIns = {};

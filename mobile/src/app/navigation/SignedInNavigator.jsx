@@ -1,0 +1,53 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useIsRestoring } from "@tanstack/react-query";
+import { setActiveRole } from "@/contexts/sessionStore";
+import { APP_LINK_PREFIX, SIGNED_IN_LINKS } from "@/services/links";
+import { clearDestination, getDestination, navigationRef } from "@/services/navigation";
+import { getRouteRole } from "@/services/routes";
+import { renderScreenLayout } from "./renderScreenLayout";
+import { STACK_SCREENS } from "./screens";
+import { TabNavigator } from "./TabNavigator";
+import { useContainerProps } from "./useContainerProps";
+
+const Stack = createNativeStackNavigator();
+const LINKING = { prefixes: [APP_LINK_PREFIX], config: SIGNED_IN_LINKS };
+// An explicit initial state keeps the app's opening link from reopening at a later sign-in.
+const HOME_STATE = { routes: [{ name: "Tabs" }] };
+
+function activateRoleOfCurrentRoute() {
+  setActiveRole(getRouteRole(navigationRef.getCurrentRoute()?.name));
+}
+
+export function SignedInNavigator({ userId, onReady }) {
+  const containerProps = useContainerProps();
+  const isRestoringCache = useIsRestoring();
+
+  function handleReady() {
+    clearDestination();
+    activateRoleOfCurrentRoute();
+    onReady();
+  }
+
+  if (isRestoringCache) return null;
+  return (
+    <NavigationContainer
+      {...containerProps}
+      ref={navigationRef}
+      linking={LINKING}
+      initialState={getDestination(userId) ?? HOME_STATE}
+      onReady={handleReady}
+      onStateChange={activateRoleOfCurrentRoute}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(STACK_SCREENS).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,54 @@
+import { setApiCredentials } from "@/services/api";
+import { fetchAccount, requestAccessToken, revokeAccessToken } from "@/services/auth";
+import { rememberCurrentScreens } from "@/services/navigation";
+import { removePersistedQueries } from "@/services/queryPersistence";
+import { clearAccountStores, loadAccountStores } from "./accountStores";
+import { setLanguage, setUser, useSessionStore } from "./sessionStore";
+
+const TOKEN_KEY = "aflos.token";
+
+async function startSession(secureStore, token) {
+  await loadAccountStores();
+  setApiCredentials({ token, onUnauthorized: () => expireSession(secureStore) });
+  useSessionStore.setState({ token });
+}
+
+async function expireSession(secureStore) {
+  rememberCurrentScreens(useSessionStore.getState().user.id);
+  setApiCredentials(null);
+  useSessionStore.setState({ token: null });
+  await Promise.all([secureStore.removeItem(TOKEN_KEY), removePersistedQueries()]);
+}
+
+/** Resumes the stored session without a request, so that the app also opens offline. */
+export async function restoreSession(secureStore) {
+  await useSessionStore.persist.rehydrate();
+  const { user, language } = useSessionStore.getState();
+  if (language) setLanguage(language);
+  // The iOS keychain outlives an uninstall and AsyncStorage does not, so this clears a first run.
+  if (!user) return secureStore.removeItem(TOKEN_KEY);
+
+  const token = await secureStore.getItem(TOKEN_KEY);
+  if (token) await startSession(secureStore, token);
+}
+
+export async function signIn(secureStore, { email, password }) {
+  const token = await requestAccessToken({ email, password });
+  setApiCredentials({ token, onUnauthorized: () => setApiCredentials(null) });
+  const user = await fetchAccount();
+  if (user.id !== useSessionStore.getState().user?.id) await clearAccountStores();
+  setUser(user);
+  await secureStore.setItem(TOKEN_KEY, token);
+  await startSession(secureStore, token);
+}
+
+export async function signOut(secureStore) {
+  Promise.allSettled([revokeAccessToken()]);
+  setApiCredentials(null);
+  useSessionStore.setState({ token: null, user: null });
+  await Promise.all([
+    secureStore.removeItem(TOKEN_KEY),
+    removePersistedQueries(),
+    clearAccountStores(),
+  ]);
+}

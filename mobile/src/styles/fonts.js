@@ -1,0 +1,12 @@
+import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
+import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
+import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
+
+export const FONT_FILES = { Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold };
+
+/** For third-party components that take a style instead of a class name. */
+export const FONT_FAMILIES = {
+  normal: "Figtree_400Regular",
+  semibold: "Figtree_600SemiBold",
+  bold: "Figtree_700Bold",
+};
