@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { browserFileExporter } from "./browserFileExporter";
 import { logCrashReporter } from "./logCrashReporter";
 
 export const browserServices = {
   // A browser has no keychain. This is localStorage, so a link from a mail opens signed in.
   secureStore: AsyncStorage,
   crashReporter: logCrashReporter,
+  fileExporter: browserFileExporter,
 };

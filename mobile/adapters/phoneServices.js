@@ -1,7 +1,9 @@
 import { createPhoneCrashReporter } from "./phoneCrashReporter";
+import { phoneFileExporter } from "./phoneFileExporter";
 import { phoneSecureStore } from "./phoneSecureStore";
 
 export const phoneServices = {
   secureStore: phoneSecureStore,
   crashReporter: createPhoneCrashReporter(),
+  fileExporter: phoneFileExporter,
 };
