@@ -7,7 +7,7 @@ export const phoneFileExporter = {
     // Left for the system to remove: on Android the receiving app may read it after the sheet closes.
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    await file.write(content);
+    file.write(content);
     await shareAsync(file.uri, { mimeType, UTI: uti });
   },
 };

@@ -1,14 +1,13 @@
 import { ROLES } from "@aflos/rules/enums";
 import { describeIssues } from "@aflos/rules/field-errors";
 import { MAX_BODY_KILOBYTES, PASSWORD_LENGTH_RANGE } from "@aflos/rules/limits";
-import cookieParser from "cookie-parser";
 import { doubleCsrf } from "csrf-csrf";
 import express from "express";
 import { generateToken } from "../accounts/access-tokens.js";
 import { ApiError } from "../http/api-error.js";
 import { toApiError } from "../http/error-handler.js";
 import { getTranslate } from "../texts.js";
-import { describeCookie } from "./cookies.js";
+import { describeCookie, parseCookies } from "./cookies.js";
 import { getPageLanguage } from "./page-links.js";
 import { sendPage } from "./send-page.js";
 
@@ -17,7 +16,7 @@ function createCsrfProtection(settings) {
   const tokenCookie = describeCookie(settings, "csrf");
 
   function ensureSession(request, response, next) {
-    if (typeof request.cookies[sessionCookie.name] !== "string") {
+    if (!request.cookies[sessionCookie.name]) {
       request.cookies[sessionCookie.name] = generateToken();
       response.cookie(
         sessionCookie.name,
@@ -88,7 +87,7 @@ export function mountFormPage(
 
   router
     .route(path)
-    .all(cookieParser(), csrf.ensureSession, load)
+    .all(parseCookies, csrf.ensureSession, load)
     .get((request, response) => sendForm(request, response, { status: 200 }))
     .post(express.urlencoded({ limit: MAX_BODY_KILOBYTES * 1000 }), handleSubmission);
 }

@@ -22,7 +22,7 @@ function getRequester(request) {
 
 function findBrowserVerification({ db, settings }, request, purpose) {
   const token = request.cookies[describeCookie(settings, purpose).name];
-  if (typeof token !== "string") return undefined;
+  if (!token) return undefined;
   return findVerification(db, { tokenHash: hashToken(token), purpose });
 }
 

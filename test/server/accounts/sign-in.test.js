@@ -4,6 +4,7 @@ import { ACCOUNT_RATE_LIMITS, DAY_MS } from "@aflos/rules/limits";
 import { TOKEN_LIFETIME_MS } from "../../../server/src/accounts/access-tokens.js";
 import { consumeAttempt } from "../../../server/src/accounts/rate-limits.js";
 import { createApiClient } from "../../support/api-client.js";
+import { startServerProcess } from "../../support/server-process.js";
 import { startTestServer } from "../../support/test-server.js";
 
 const server = await startTestServer({ environment: { TRUST_PROXY: "1" } });
@@ -98,6 +99,17 @@ test("one IPv6 network is limited across accounts", async () => {
     ip: `2001:db8::${index}`,
   }));
   assert.equal((await signIn(await server.createUser(), "2001:db8::ffff")).status, 429);
+});
+
+test("the limit also holds in another server process", async (t) => {
+  const { databaseUrl, smtpUrl } = server.context.settings;
+  const otherProcess = await startServerProcess({ DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl });
+  t.after(() => otherProcess.stop());
+  const { email, password } = await server.createUser();
+  await recordWrongPasswords(perAccountAndIp, () => ({ email, ip: "127.0.0.1" }));
+
+  const otherApi = createApiClient(otherProcess.url);
+  assert.equal((await otherApi.request("POST", "/auth/sign-in", { email, password })).status, 429);
 });
 
 test("sign-out ends only its own token", async () => {

@@ -168,6 +168,11 @@ test("a form without its CSRF token sends no mail", async () => {
   assert.deepEqual(server.inbox.listMailsTo(email), []);
 });
 
+test("malformed cookies do not break the form", async () => {
+  const headers = { Cookie: "aflos.session=j:{}; aflos.csrf=j:[1]; aflos.signUp=j:{}" };
+  assert.equal((await fetch(`${server.url}/sign-up`, { headers })).status, 200);
+});
+
 test("an unreachable mail server is reported on the form", async (t) => {
   t.mock.method(server.context.mailer, "send", async () => "deferred");
   t.mock.method(server.context.logger, "error", () => {});

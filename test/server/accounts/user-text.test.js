@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
+import * as fc from "fast-check";
 import { publishVacancy, respondToVacancy } from "../../support/fixtures.js";
 import { MARKUP_TEXT } from "../../support/markup-text.js";
 import { startTestServer } from "../../support/test-server.js";
@@ -81,4 +82,23 @@ test("a line break adds no calendar property", () => {
     calendarLines.filter((line) => line.startsWith("X-Typed")),
     [],
   );
+});
+
+test("no generated form input causes a server error", async () => {
+  const value = fc.oneof(
+    fc.string({ unit: "binary", maxLength: 300 }),
+    fc.array(fc.string(), { maxLength: 3 }),
+    fc.constantFrom("\0", "locum", "client", "123456", "x".repeat(200_000)),
+  );
+  const names = [...Object.keys(buildSignUpFields()), "practiceName", "code", "csrfToken"];
+  const overrides = fc.dictionary(fc.constantFrom(...names), value, { minKeys: 1, maxKeys: 3 });
+  const paths = fc.constantFrom("/sign-up", "/reset-password");
+
+  const property = fc.asyncProperty(paths, overrides, async (path, fields) => {
+    const browser = createPageClient(server.url);
+    const firstPage = await browser.openAndSubmit(path, buildSignUpFields(fields));
+    const secondPage = await browser.submit(fields);
+    return firstPage.status < 500 && secondPage.status < 500;
+  });
+  await fc.assert(property, { seed: 8, numRuns: 40 });
 });
