@@ -37,14 +37,14 @@ export function listTownCandidates(split) {
 export function createAddressCandidate(address, split, penalty) {
   const isUnknownNumber = split.houseNumber !== null && !address.hasHouseNumber;
   const streetAndNumber = `${address.streetName} ${split.numberText}`.trim();
+  const addressParts = [...split.partsBefore, streetAndNumber, ...split.partsAfter];
+  const numberPenalty = isUnknownNumber ? PENALTIES.unknownHouseNumber : 0;
   return {
     id: `street ${address.streetId}`,
-    penalty: penalty + (isUnknownNumber ? PENALTIES.unknownHouseNumber : 0),
+    penalty: penalty + numberPenalty + (addressParts.length - 1) * PENALTIES.unmatchedPart,
     weight: address.townPopulation,
     place: {
-      text: [...split.partsBefore, streetAndNumber, ...split.partsAfter, address.townLabel].join(
-        ", ",
-      ),
+      text: [...addressParts, address.townLabel].join(", "),
       lat: address.lat,
       lng: address.lng,
       approximate: isUnknownNumber,

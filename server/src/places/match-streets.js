@@ -14,15 +14,18 @@ function listSearches({ addressText, townMatches }) {
   return listStreetSplits(addressText)
     .filter((split) => townMatches || split.partsAfter.length === 0)
     .map((split) => {
-      const words = splitIntoWords(split.streetText.replace(/ nr\.? ?$/i, ""));
+      const words = splitIntoWords(
+        split.streetText.replace(/ nr\.? ?$/i, "").replace(/str(\. ?| )$/i, "straat"),
+      );
       return { ...split, townMatches, words, key: joinIntoKey(words) };
     })
     .filter(({ key }) => key.length >= MIN_KEY_LENGTH && /[a-z]/.test(key));
 }
 
-function getStreetPenalty({ isFullName, isExactKey }) {
+function getStreetPenalty({ numberText }, { isFullName, isExactKey }) {
   if (isExactKey) return isFullName ? PENALTIES.street.fullName : PENALTIES.street.endOfName;
-  return isFullName ? PENALTIES.street.prefix : PENALTIES.street.prefixOfLaterWord;
+  const penalty = isFullName ? PENALTIES.street.prefix : PENALTIES.street.prefixOfLaterWord;
+  return penalty + (numberText ? PENALTIES.prefixBeforeNumber : 0);
 }
 
 function getTownPenalty({ townMatches }, townId) {
@@ -43,7 +46,7 @@ async function findCandidates(db, search, { keys, isPrefix = false, extraPenalty
     limit,
   });
   return addresses.map((address) => {
-    const penalty = getStreetPenalty(address) + getTownPenalty(search, address.townId);
+    const penalty = getStreetPenalty(search, address) + getTownPenalty(search, address.townId);
     return createAddressCandidate(address, search, penalty + extraPenalty);
   });
 }

@@ -8,11 +8,12 @@ const TRAILING_COUNTRY = /,? (?:nederland|(?:the )?netherlands)$|, nl$/i;
 const TRAILING_PARTIAL_POSTCODE = /(?<=\d\S{0,4}), [1-9]\d{0,3} ?[a-z]?$/i;
 const PREPOSITION_AFTER_NUMBER = /(?<=\b\d{1,3}[a-zA-Z]?) (?:te|in) /;
 
-// 12, 12a, 12-3, 12 bis, 12 A 2, 12-II, 12 3 hoog
+// 12, 12a, 12-3, 12 bis, 12 A 2, 12-II, 12 3 hoog, 12 (ingang B)
 const SPACED_ADDITION = "(?:[a-z]\\d{0,3}|\\d{1,3}|bis|hs|huis|bg|hoog|rood|zwart|i{2,3}|iv)\\b";
 const NUMBER_PATTERN = `\\d{1,5}[a-z]{0,3}\\d{0,3}(?: ?[-/] ?[a-z\\d]{1,4}| ${SPACED_ADDITION}){0,2}`;
-const HOUSE_NUMBER = new RegExp(`^${NUMBER_PATTERN}$`, "i");
-const LEADING_HOUSE_NUMBER = /^(\d{1,5}[a-z]?) (.+)$/i;
+const HOUSE_NUMBER = new RegExp(`^${NUMBER_PATTERN}(?: \\([^()]*\\))?$`, "i");
+// Not "2e", which is an ordinal.
+const LEADING_HOUSE_NUMBER = /^(\d{1,5}[a-d]?) (.+)$/i;
 const ENDS_IN_NUMBER_OR_POSTCODE = new RegExp(`(?:${NUMBER_PATTERN}|\\d{4} [a-z]{2})$`, "i");
 
 /** Leaves single spaces, ", " between parts, and no separator at either end. */

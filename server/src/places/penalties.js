@@ -1,12 +1,16 @@
 /** A candidate's penalty is the sum of those of its parts. The lowest is suggested first. */
 export const PENALTIES = {
-  town: { ownName: 0, otherName: 1, prefix: 1, district: 2, typo: 3 },
+  town: { ownName: 0, otherName: 1, prefix: 1, district: 1.5, typo: 3 },
   street: { fullName: 0, endOfName: 1, prefix: 2, prefixOfLaterWord: 3 },
   correctedStreet: 3,
+  /** A house number says that the street's name is finished. */
+  prefixBeforeNumber: 2.5,
   /** An inexact town that no comma or number separates from the street. */
   guessedBoundary: 2,
   missingTown: 2,
   unknownHouseNumber: 0.5,
+  /** Each comma-separated part that is kept as typed, such as a practice's name. */
+  unmatchedPart: 0.25,
   /** The typed address at its town's point. */
   unknownStreet: 5,
   /** A street near a place that has no streets of its own, such as Scheveningen. */

@@ -1,3 +1,5 @@
+import { toSearchKey } from "./search-key.js";
+
 /** `otherKeys` are the search keys of a province's abbreviations and other names. */
 export const PROVINCES = [
   { name: "Drenthe", geoNamesCode: "01", otherKeys: ["dr"] },
@@ -13,3 +15,11 @@ export const PROVINCES = [
   { name: "Zeeland", geoNamesCode: "10", otherKeys: ["zl", "zld"] },
   { name: "Zuid-Holland", geoNamesCode: "11", otherKeys: ["zh"] },
 ];
+
+/** Finds a province by its name, another name or an abbreviation, in any spelling. */
+export function findProvince(text) {
+  const key = toSearchKey(text);
+  return PROVINCES.find(
+    ({ name, otherKeys }) => key === toSearchKey(name) || otherKeys.includes(key),
+  );
+}

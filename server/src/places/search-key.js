@@ -22,6 +22,7 @@ const SYNONYMS = {
   professor: ["prof"],
   sint: ["st"],
   tweede: ["2e", "2de"],
+  van: ["v"],
   vande: ["v d", "vd", "van den", "van der"],
   vierde: ["4e", "4de"],
   wethouder: ["weth"],
@@ -30,8 +31,11 @@ const SYNONYMS = {
 const CANONICAL_WORDS = new Map(
   Object.entries(SYNONYMS).flatMap(([word, phrases]) => phrases.map((phrase) => [phrase, word])),
 );
+const LONGEST_PHRASES_FIRST = [...CANONICAL_WORDS.keys()].sort(
+  (first, second) => second.length - first.length,
+);
 // The last word is left as it is: "burg" may be the start of Burgum, or the end of Den Burg.
-const SYNONYM_PATTERN = new RegExp(`\\b(?:${[...CANONICAL_WORDS.keys()].join("|")})(?= )`, "g");
+const SYNONYM_PATTERN = new RegExp(`\\b(?:${LONGEST_PHRASES_FIRST.join("|")})(?= )`, "g");
 
 const ALPHABET = [..."abcdefghijklmnopqrstuvwxz"];
 const TYPO_KEY_LENGTH_RANGE = { min: 4, max: 32 };
