@@ -1,5 +1,6 @@
 // Select lists whose columns have the API's names and JSON types, so that they serve both as rows
 // and inside to_json. Ids and instants are text: qualify a column to sort on its stored value.
+import { MAX_SHIFT_HOURS } from "@aflos/rules/limits";
 import { formatInstantSql } from "../db/instant-sql.js";
 import { buildDistanceSql } from "./distance-sql.js";
 
@@ -38,6 +39,23 @@ export function buildVacancyColumnsSql({ vacancy, now }) {
     ${formatInstantSql(`${vacancy}.updated_at`)} AS "updatedAt"`;
 }
 
+/**
+ * Reads the viewer's bookings as one array, because a GiST look-up per vacancy took a quarter of
+ * the feed's time. Bookings never overlap, so a booked vacancy overlaps only its own booking.
+ */
+function buildOverlapSql({ vacancy, viewer, now }) {
+  const bookings = `
+    responses AS booking WHERE booking.locum_id = ${viewer}.id AND booking.status = 'accepted'`;
+  const earliestOpenStart = `${now}::timestamptz - interval '${MAX_SHIFT_HOURS} hours'`;
+  return `(
+    tstzrange(${vacancy}.start_at, ${vacancy}.end_at) && ANY (ARRAY(
+      SELECT booking.booked_period
+      FROM ${bookings} AND booking.booked_period && tstzrange(${earliestOpenStart}, NULL)
+    ))
+    AND NOT EXISTS (SELECT FROM ${bookings} AND booking.vacancy_id = ${vacancy}.id)
+  )`;
+}
+
 /** The fields of listedVacancySchema. `viewer` names a relation with id, home_lat and home_lng. */
 export function buildListedVacancyColumnsSql({ vacancy, viewer, now }) {
   return `
@@ -47,13 +65,7 @@ export function buildListedVacancyColumnsSql({ vacancy, viewer, now }) {
       SELECT FROM responses AS own_response
       WHERE own_response.locum_id = ${viewer}.id AND own_response.vacancy_id = ${vacancy}.id
     ) AS "responded",
-    EXISTS (
-      SELECT FROM responses AS other_booking
-      WHERE other_booking.locum_id = ${viewer}.id
-        AND other_booking.status = 'accepted'
-        AND other_booking.vacancy_id <> ${vacancy}.id
-        AND other_booking.booked_period && tstzrange(${vacancy}.start_at, ${vacancy}.end_at)
-    ) AS "overlapsBooking"`;
+    ${buildOverlapSql({ vacancy, viewer, now })} AS "overlapsBooking"`;
 }
 
 /** Turns a select list into one JSON object, to nest a vacancy in another record. */
