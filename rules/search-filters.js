@@ -1,3 +1,4 @@
+import { VACANCY_TYPES } from "./enums.js";
 import { DISTANCE_FILTER_RANGE, POSITIONS_RANGE, RATE_FILTER_RANGE } from "./limits.js";
 
 export const SORT_ORDERS = ["soonest", "nearest", "rate", "newest"];
@@ -28,4 +29,15 @@ export function listActiveFilters(filters) {
     const value = filters[name] ?? DEFAULT_FILTERS[name];
     return name === "types" ? value.length > 0 : value !== DEFAULT_FILTERS[name];
   });
+}
+
+export function hasOrderedDates({ dateFrom, dateUntil }) {
+  return !dateFrom || !dateUntil || dateFrom <= dateUntil;
+}
+
+/** Adds or removes `toggledType`, keeping the order of VACANCY_TYPES. */
+export function toggleType(types, toggledType) {
+  return VACANCY_TYPES.filter((type) =>
+    type === toggledType ? !types.includes(type) : types.includes(type),
+  );
 }

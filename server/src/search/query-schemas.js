@@ -1,5 +1,5 @@
 import { calendarDateSchema, createQueryNumberSchema, failWith } from "@aflos/rules/schemas/common";
-import { filtersSchema } from "@aflos/rules/schemas/search";
+import { filtersSchema, orderedDatesCheck } from "@aflos/rules/schemas/search";
 import { DEFAULT_FILTERS, DEFAULT_SORT_ORDER, SORT_ORDERS } from "@aflos/rules/search-filters";
 import { z } from "zod";
 import { createPagingFields } from "../http/paging.js";
@@ -17,10 +17,6 @@ function splitList(text) {
     .filter(Boolean);
 }
 
-function hasOrderedDates({ dateFrom, dateUntil }) {
-  return !dateFrom || !dateUntil || dateFrom <= dateUntil;
-}
-
 const { types, maxDistanceKm, minRate, minPositions } = filtersSchema.shape;
 
 export const filterQuerySchema = z
@@ -32,7 +28,7 @@ export const filterQuerySchema = z
     dateUntil: calendarDateSchema.optional(),
     minPositions: createQueryNumberSchema(minPositions).default(DEFAULT_FILTERS.minPositions),
   })
-  .refine(hasOrderedDates, { ...failWith("dateUntilBeforeFrom"), path: ["dateUntil"] });
+  .check(orderedDatesCheck);
 
 export const searchQuerySchema = filterQuerySchema
   .safeExtend({

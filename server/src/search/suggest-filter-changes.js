@@ -1,11 +1,11 @@
 import { VACANCY_TYPES } from "@aflos/rules/enums";
-import { DEFAULT_FILTERS, listActiveFilters } from "@aflos/rules/search-filters";
+import { DEFAULT_FILTERS, listActiveFilters, toggleType } from "@aflos/rules/search-filters";
 import { countVacancies } from "./count-vacancies.js";
 import { findNarrowestValue } from "./queries.js";
 
 function suggestExtraType(selectedTypes, countByType) {
   const [bestType] = VACANCY_TYPES.toSorted((a, b) => countByType[b] - countByType[a]);
-  const types = VACANCY_TYPES.filter((type) => type === bestType || selectedTypes.includes(type));
+  const types = toggleType(selectedTypes, bestType);
   return { filter: "types", changes: { types }, count: countByType[bestType] };
 }
 

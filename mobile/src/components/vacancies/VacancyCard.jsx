@@ -1,0 +1,109 @@
+import { getTownName } from "@aflos/rules/text";
+import { countPositionsLeft } from "@aflos/rules/vacancy-status";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { BanIcon, CalendarIcon, MapPinIcon, UsersRoundIcon } from "@/components/ui/icons";
+import { ShiftTypeIcon } from "@/components/ui/ShiftTypeIcon";
+import { Text } from "@/components/ui/Text";
+import { useFormats } from "@/hooks/useFormats";
+import { VacancyPills } from "./VacancyPills";
+
+function TitleAndPay({ vacancy }) {
+  const { t } = useTranslation();
+  const { formatEuros, formatShiftHours, formatTotalPay } = useFormats();
+  return (
+    <View className="mb-1 flex-row items-center gap-3">
+      <ShiftTypeIcon type={vacancy.type} />
+      <View className="flex-1">
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="heading" className="flex-1">
+            {t(`shiftTitle.${vacancy.type}`)}
+          </Text>
+          <Text variant="figure" className="max-w-[60%] text-right">
+            {formatEuros(vacancy.ratePerHour)}
+            <Text variant="detail">{t("units.perHour")}</Text>
+          </Text>
+        </View>
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="secondary" numberOfLines={2} className="flex-1">
+            {vacancy.practiceName ?? t("user.deleted")}
+          </Text>
+          <Text variant="detail" className="max-w-[60%] text-right">
+            {`${formatShiftHours(vacancy)} · ${formatTotalPay(vacancy)}`}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Period({ vacancy }) {
+  const { formatShiftPeriod } = useFormats();
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon icon={CalendarIcon} size={16} color="muted" />
+      <Text variant="label" className="flex-1">
+        {formatShiftPeriod(vacancy)}
+      </Text>
+    </View>
+  );
+}
+
+function Location({ vacancy }) {
+  const { formatDistance } = useFormats();
+  return (
+    <View className="flex-1 flex-row items-center">
+      <Icon icon={MapPinIcon} size={16} color="muted" className="mr-2" />
+      <Text variant="secondary" numberOfLines={1} className="shrink">
+        {getTownName(vacancy.locationText)}
+      </Text>
+      {vacancy.distanceKm !== null && (
+        <Text variant="secondary" className="shrink-0">
+          {` · ${formatDistance(vacancy.distanceKm)}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Availability({ vacancy, isUnlisted }) {
+  const { t } = useTranslation();
+  const color = isUnlisted ? "error" : "muted";
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon icon={isUnlisted ? BanIcon : UsersRoundIcon} size={16} color={color} />
+      <Text variant="secondary" color={color}>
+        {isUnlisted
+          ? t("vacancyCard.unlisted")
+          : t("vacancyCard.positionsLeft", { positionCount: countPositionsLeft(vacancy) })}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * Shows a vacancy of listedVacancySchema. `footer` replaces the positions left and the pills; it
+ * lies outside the card's button, so it may hold controls of its own.
+ */
+export function VacancyCard({ vacancy, onPress, footer, isNew = false, isUnlisted = false }) {
+  return (
+    <Card isPadded={false}>
+      <Pressable
+        role="button"
+        onPress={onPress}
+        className="gap-1.5 rounded-2xl p-4 active:opacity-70"
+      >
+        <TitleAndPay vacancy={vacancy} />
+        <Period vacancy={vacancy} />
+        <View className="flex-row items-center gap-3">
+          <Location vacancy={vacancy} />
+          {!footer && <Availability vacancy={vacancy} isUnlisted={isUnlisted} />}
+        </View>
+        {!footer && <VacancyPills vacancy={vacancy} isNew={isNew} />}
+      </Pressable>
+      {footer && <View className="-mt-2 px-4 pb-4">{footer}</View>}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { pickWishes } from "@aflos/rules/search-filters";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { fetchCounts } from "@/services/search";
+import { useAccount } from "./useAccount";
+import { useFeedVisit } from "./useFeedVisit";
+import { usePagedQuery } from "./usePagedQuery";
+import { usePreferences } from "./usePreferences";
+import { useStableFeedItems } from "./useStableFeedItems";
+
+export const FEED_QUERY_KEY = ["vacancies", "feed"];
+
+function useWishes() {
+  const { data: preferences } = usePreferences();
+  return preferences && pickWishes(preferences);
+}
+
+/** Returns a text that changes with the wishes or the home, either of which makes another feed. */
+export function useFeedIdentity() {
+  const { homeLat, homeLng } = useAccount();
+  return JSON.stringify([useWishes(), homeLat, homeLng]);
+}
+
+export function useFeed() {
+  const [isScrolled, setIsScrolled] = useState(false);
+  const wishes = useWishes();
+  const query = usePagedQuery({
+    queryKey: FEED_QUERY_KEY,
+    path: "/vacancies",
+    params: { matching: "me" },
+  });
+  const { items, pendingCount, showLatest } = useStableFeedItems(query, isScrolled);
+  const isNew = useFeedVisit(query.data && items);
+  // A feed that is fully loaded counts itself.
+  const counts = useQuery({
+    queryKey: [...FEED_QUERY_KEY, "counts", wishes],
+    queryFn: ({ signal }) => fetchCounts(wishes, signal),
+    enabled: wishes !== undefined && query.hasNextPage,
+  });
+  const loadedCount = query.data && query.items.length;
+
+  async function refetchAndShow() {
+    if (counts.isEnabled) counts.refetch();
+    const result = await query.refetch();
+    showLatest();
+    return result;
+  }
+
+  return {
+    query: { ...query, items, refetch: refetchAndShow },
+    wishes,
+    matchCount: query.hasNextPage ? counts.data?.total : loadedCount,
+    pendingCount,
+    showLatest,
+    isNew,
+    trackScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0),
+  };
+}

@@ -1,0 +1,5 @@
+import { useAccount } from "./useAccount";
+
+export function useHasHome() {
+  return useAccount().homeLat !== null;
+}
