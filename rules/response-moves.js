@@ -91,3 +91,17 @@ export function findRespondRefusal({ vacancy, locumId, hasResponded, now }) {
 export function getTerms({ type, locationText, startAt, endAt, ratePerHour }) {
   return { type, locationText, startAt, endAt, ratePerHour };
 }
+
+const FIELDS_BY_TERM = {
+  type: ["type"],
+  time: ["startAt", "endAt"],
+  location: ["locationText"],
+  rate: ["ratePerHour"],
+};
+
+/** Compares two API records and returns the keys of FIELDS_BY_TERM whose values differ. */
+export function listChangedTerms(previous, current) {
+  return Object.keys(FIELDS_BY_TERM).filter((term) =>
+    FIELDS_BY_TERM[term].some((field) => previous[field] !== current[field]),
+  );
+}

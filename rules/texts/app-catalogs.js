@@ -6,6 +6,8 @@ import enSearch from "./en/search.js";
 import nlSearch from "./nl/search.js";
 import enResponses from "./en/responses.js";
 import nlResponses from "./nl/responses.js";
+import enCalendar from "./en/calendar.js";
+import nlCalendar from "./nl/calendar.js";
 import enMessages from "./en/messages.js";
 import nlMessages from "./nl/messages.js";
 import enPostings from "./en/postings.js";
@@ -23,6 +25,7 @@ export const APP_CATALOGS = [
   { en: enShell, nl: nlShell },
   { en: enSearch, nl: nlSearch },
   { en: enResponses, nl: nlResponses },
+  { en: enCalendar, nl: nlCalendar },
   { en: enMessages, nl: nlMessages },
   { en: enPostings, nl: nlPostings },
   { en: enPlaces, nl: nlPlaces },

@@ -1,0 +1,2 @@
+// BottomSheetTextInput uses a focus API that react-native-web lacks.
+export { TextInput as SheetTextInput } from "react-native";

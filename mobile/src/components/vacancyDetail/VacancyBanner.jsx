@@ -1,0 +1,31 @@
+import { canMakeMove, isBooking, isReleased } from "@aflos/rules/response-moves";
+import { hasEnded } from "@aflos/rules/time";
+import { getCurrentStatus } from "@aflos/rules/vacancy-status";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/ui/Banner";
+import { CalendarXIcon, CircleCheckIcon, LockIcon } from "@/components/ui/icons";
+import { useNow } from "@/hooks/useNow";
+import { ConfirmTermsBanner } from "./ConfirmTermsBanner";
+
+/** The one thing that the viewer must know before reading the vacancy, if any. */
+export function VacancyBanner({ vacancy }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { response } = vacancy;
+
+  if (!response) {
+    const status = vacancy.removed ? "removed" : getCurrentStatus(vacancy, now);
+    if (status === "open") return null;
+    return <Banner tint="grey" icon={LockIcon} title={t(`vacancyDetail.unavailable.${status}`)} />;
+  }
+  if (canMakeMove("confirm", { response, vacancy, now })) {
+    return <ConfirmTermsBanner vacancy={vacancy} />;
+  }
+  if (isReleased(response)) {
+    return <Banner tint="red" icon={CalendarXIcon} title={t("booking.released")} />;
+  }
+  if (isBooking(response) && !hasEnded(vacancy, now)) {
+    return <Banner tint="green" icon={CircleCheckIcon} title={t("booking.confirmed")} />;
+  }
+  return null;
+}

@@ -1,0 +1,69 @@
+import { countPositionsLeft } from "@aflos/rules/vacancy-status";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Header } from "@/components/ui/Header";
+import { ShiftTypeIcon } from "@/components/ui/ShiftTypeIcon";
+import { Text } from "@/components/ui/Text";
+import { useFormats } from "@/hooks/useFormats";
+import { ShareVacancyButton } from "./ShareVacancyButton";
+
+function KeyFigure({ value, label }) {
+  return (
+    <View accessible>
+      <Text variant="figure" color="onHeader">
+        {value}
+      </Text>
+      <Text variant="detail" color="onHeaderMuted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function KeyFigures({ vacancy }) {
+  const { t } = useTranslation();
+  const { formatEuros, formatShiftHours, formatTotalPay, formatDistance } = useFormats();
+  const { ratePerHour, distanceKm, positions } = vacancy;
+  return (
+    <View className="flex-row flex-wrap justify-between gap-2 pb-1.5 pt-1">
+      <KeyFigure value={formatEuros(ratePerHour)} label={t("vacancyDetail.perHour")} />
+      <KeyFigure
+        value={formatShiftHours(vacancy)}
+        label={t("units.totalPay", { amount: formatTotalPay(vacancy) })}
+      />
+      {Number.isInteger(distanceKm) && (
+        <KeyFigure value={formatDistance(distanceKm)} label={t("vacancyDetail.fromHome")} />
+      )}
+      <KeyFigure
+        value={t("vacancyDetail.positions", { left: countPositionsLeft(vacancy), positions })}
+        label={t("vacancyDetail.positionsLeft", { count: positions })}
+      />
+    </View>
+  );
+}
+
+export function VacancyHeader({ vacancy }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = t(`shiftTitle.${vacancy.type}`);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Header leading="back" right={!vacancy.removed && <ShareVacancyButton vacancy={vacancy} />}>
+      <View className="flex-row items-center gap-3.5">
+        <ShiftTypeIcon type={vacancy.type} size={52} />
+        <View className="flex-1">
+          <Text role="heading" variant="title" color="onHeader">
+            {title}
+          </Text>
+          <Text variant="label" weight="normal" color="onHeaderMuted" numberOfLines={1}>
+            {vacancy.practiceName ?? t("user.deleted")}
+          </Text>
+        </View>
+      </View>
+      <KeyFigures vacancy={vacancy} />
+    </Header>
+  );
+}

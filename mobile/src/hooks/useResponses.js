@@ -1,0 +1,55 @@
+import { PAGE_SIZE_RANGE } from "@aflos/rules/limits";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { api } from "@/services/api";
+import { usePagedQuery } from "./usePagedQuery";
+
+const DEPENDENT_RESOURCES = ["responses", "vacancies", "postings", "conversations", "badges"];
+
+export function useResponseSummary() {
+  return useQuery({
+    queryKey: ["responses", "summary"],
+    queryFn: ({ signal }) => api.get("/responses/summary", { signal }),
+  });
+}
+
+/** `filter` is one of RESPONSE_FILTERS. Refetching `query` also refetches `summary`. */
+export function useOwnResponses(filter) {
+  const summaryQuery = useResponseSummary();
+  const listQuery = usePagedQuery({
+    queryKey: ["responses", "own", filter],
+    path: "/responses",
+    params: { filter },
+  });
+
+  function refetch() {
+    summaryQuery.refetch();
+    return listQuery.refetch();
+  }
+
+  return { query: { ...listQuery, refetch }, summary: summaryQuery.data };
+}
+
+export function useReceivedResponses(vacancyId) {
+  return usePagedQuery({
+    queryKey: ["responses", "received", vacancyId],
+    path: `/vacancies/${vacancyId}/responses`,
+    params: { limit: PAGE_SIZE_RANGE.max },
+  });
+}
+
+export function useResponseDetail(responseId) {
+  return useQuery({
+    queryKey: ["responses", "detail", responseId],
+    queryFn: ({ signal }) => api.get(`/responses/${responseId}`, { signal }),
+  });
+}
+
+/** Returns a function that refetches, in the background, everything that shows a response. */
+export function useInvalidateResponses() {
+  const queryClient = useQueryClient();
+  return () => {
+    for (const resource of DEPENDENT_RESOURCES) {
+      queryClient.invalidateQueries({ queryKey: [resource] });
+    }
+  };
+}

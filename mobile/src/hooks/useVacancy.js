@@ -1,0 +1,60 @@
+import { useIsRestoring, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { api } from "@/services/api";
+
+const LIST_SOURCES = [
+  { queryKey: ["vacancies"], toVacancy: (item) => item },
+  { queryKey: ["postings"], toVacancy: (item) => item },
+  {
+    queryKey: ["responses", "own"],
+    toVacancy: ({ vacancy, ...response }) => ({ ...vacancy, response }),
+  },
+];
+
+function listCachedCopies(queryClient, vacancyId) {
+  return LIST_SOURCES.flatMap(({ queryKey, toVacancy }) =>
+    queryClient
+      .getQueryCache()
+      .findAll({ queryKey })
+      .flatMap(({ state }) => {
+        const items = state.data?.pages?.flatMap((page) => page.items) ?? [];
+        const data = items.map(toVacancy).find(({ id }) => id === vacancyId);
+        return data ? [{ data, dataUpdatedAt: state.dataUpdatedAt }] : [];
+      }),
+  );
+}
+
+function mergeCopies(copies) {
+  const oldestFirst = copies
+    .filter((copy) => copy.data)
+    .sort((first, second) => first.dataUpdatedAt - second.dataUpdatedAt);
+  if (oldestFirst.length === 0) return undefined;
+  return Object.assign({}, ...oldestFirst.map((copy) => copy.data));
+}
+
+export function getVacancyQueryKey(vacancyId) {
+  return ["vacancies", "detail", vacancyId];
+}
+
+/**
+ * Until the server answers, `data` comes from cached lists, so a vacancy opens at once and offline.
+ * The fields that only vacancyDetailSchema has are undefined in such a copy.
+ */
+export function useVacancy(vacancyId) {
+  const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
+  const query = useQuery({
+    queryKey: getVacancyQueryKey(vacancyId),
+    queryFn: ({ signal }) => api.get(`/vacancies/${vacancyId}`, { signal }),
+  });
+  const cachedCopies = useMemo(
+    () => (isRestoring ? [] : listCachedCopies(queryClient, vacancyId)),
+    [isRestoring, queryClient, vacancyId],
+  );
+  const { data, dataUpdatedAt } = query;
+  const mergedData = useMemo(
+    () => mergeCopies([...cachedCopies, { data, dataUpdatedAt }]),
+    [cachedCopies, data, dataUpdatedAt],
+  );
+  return { ...query, data: mergedData };
+}
