@@ -1,6 +1,7 @@
 import { formatDayAndTime, formatEuros, formatShiftPeriod } from "@aflos/rules/formats";
 import { getTownName } from "@aflos/rules/text";
 import { getTranslate } from "../texts.js";
+import { cacheForAlerts } from "./alert-cache.js";
 
 /** `locumId` names the locum that a notice concerns, so any other recipient is the client. */
 function getRecipientRole({ kind, userId, locumId }) {
@@ -54,9 +55,10 @@ function describeNotice(delivery, now) {
 }
 
 /** Returns a delivery's texts in its recipient's language. */
-export function describeDelivery(delivery, now) {
-  return delivery.kind === "alert" ? describeAlert(delivery, now) : describeNotice(delivery, now);
-}
+export const describeDelivery = cacheForAlerts(({ clock }, delivery) => {
+  const describe = delivery.kind === "alert" ? describeAlert : describeNotice;
+  return describe(delivery, clock.now());
+});
 
 /** Returns what a tap or a click opens; see getNotificationLink. */
 export function getDeliveryTarget(delivery) {

@@ -5,9 +5,21 @@ import { getNotificationLink } from "@aflos/rules/notification-link";
 import { getDurationHours } from "@aflos/rules/time";
 import { renderMail } from "../mail/render-mail.js";
 import { getTranslate } from "../texts.js";
+import { cacheForAlerts } from "./alert-cache.js";
 import { describeDelivery, formatRate, getDeliveryTarget } from "./describe-delivery.js";
 import { NOTICE_KINDS } from "./notice-kinds.js";
 import { createUnsubscribeUrl } from "./unsubscribe-token.js";
+
+const ALERT_FOOTER = {
+  textKey: "notice.footer.alert",
+  linkKey: "notice.footer.alertLink",
+  path: "wishes",
+};
+const NOTICE_FOOTER = {
+  textKey: "notice.footer.notice",
+  linkKey: "notice.footer.noticeLink",
+  path: "settings/notifications",
+};
 
 function isAlwaysMailed({ kind }) {
   return Boolean(NOTICE_KINDS[kind]?.isAlwaysMailed);
@@ -47,45 +59,43 @@ function buildShiftCard({ settings, clock }, { kind, vacancies, language }) {
   };
 }
 
-function buildFooter(settings, delivery, unsubscribeUrl) {
-  const t = getTranslate(delivery.language);
-  if (!unsubscribeUrl) return { footer: t("notice.footer.alwaysMailed") };
-  const [textKey, path] =
-    delivery.kind === "alert" ? ["alert", "wishes"] : ["notice", "settings/notifications"];
-  return {
-    footer: t(`notice.footer.${textKey}`),
-    footerLinks: [
-      { label: t(`notice.footer.${textKey}Link`), url: getAppUrl(settings, path) },
-      { label: t("notice.footer.unsubscribe"), url: unsubscribeUrl },
-    ],
-  };
-}
-
-function buildMail(context, delivery) {
-  const { settings, clock } = context;
-  const { email, language, userId, vacancies } = delivery;
-  const { subject, heading, sentence } = describeDelivery(delivery, clock.now());
+const buildContent = cacheForAlerts((context, delivery) => {
+  const { kind, language, vacancies } = delivery;
+  const t = getTranslate(language);
+  const buildLink = (textKey, path) => ({
+    label: t(textKey),
+    url: getAppUrl(context.settings, path),
+  });
+  const { subject, heading, sentence } = describeDelivery(context, delivery);
   const { screen, path } = getNotificationLink(getDeliveryTarget(delivery));
-  const actionKey = vacancies.length > 1 ? "firstDate" : screen;
-  const unsubscribeUrl = isAlwaysMailed(delivery) ? null : createUnsubscribeUrl(settings, userId);
-
-  const mail = renderMail({
+  const footer = kind === "alert" ? ALERT_FOOTER : NOTICE_FOOTER;
+  return {
     language,
     subject,
     heading,
     paragraphs: [sentence],
     card: buildShiftCard(context, delivery),
-    action: {
-      label: getTranslate(language)(`notice.open.${actionKey}`),
-      url: getAppUrl(settings, path),
-    },
-    ...buildFooter(settings, delivery, unsubscribeUrl),
-  });
-  const unsubscribeFields = unsubscribeUrl && {
-    list: { unsubscribe: unsubscribeUrl },
-    headers: { "List-Unsubscribe-Post": "List-Unsubscribe=One-Click" },
+    action: buildLink(`notice.open.${vacancies.length > 1 ? "firstDate" : screen}`, path),
+    footer: t(isAlwaysMailed(delivery) ? "notice.footer.alwaysMailed" : footer.textKey),
+    settingsLink: buildLink(footer.linkKey, footer.path),
+    unsubscribeLabel: t("notice.footer.unsubscribe"),
   };
-  return { to: { address: email }, ...mail, ...unsubscribeFields };
+});
+
+function buildMail(context, delivery) {
+  const { settingsLink, unsubscribeLabel, ...content } = buildContent(context, delivery);
+  const to = { address: delivery.email };
+  if (isAlwaysMailed(delivery)) return { to, ...renderMail(content) };
+
+  const url = createUnsubscribeUrl(context.settings, delivery.userId);
+  return {
+    to,
+    ...renderMail({ ...content, footerLinks: [settingsLink, { label: unsubscribeLabel, url }] }),
+    headers: {
+      "List-Unsubscribe": `<${url}>`,
+      "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+    },
+  };
 }
 
 export const emailChannel = {

@@ -4,8 +4,8 @@ import { deleteDeviceTokens } from "./queries.js";
 // A delivery takes the first of these that one of its devices has.
 const OUTCOME_PRECEDENCE = ["sent", "unknown", "deferred"];
 
-function buildPushes(delivery, now) {
-  const { pushTitle, pushBody } = describeDelivery(delivery, now);
+function buildPushes(context, delivery) {
+  const { pushTitle, pushBody } = describeDelivery(context, delivery);
   return delivery.devices.map((device) => ({
     ...device,
     deliveryId: delivery.id,
@@ -23,10 +23,11 @@ export const pushChannel = {
   isEnabledFor: ({ notifyPush, devices }) => notifyPush && devices.length > 0,
 
   /** Resolves with an outcome for each delivery. */
-  async sendDeliveries({ db, clock, logger, pushSender }, deliveries, signal) {
+  async sendDeliveries(context, deliveries, signal) {
+    const { db, logger, pushSender } = context;
     if (!pushSender) return deliveries.map(() => "refused");
 
-    const pushes = deliveries.flatMap((delivery) => buildPushes(delivery, clock.now()));
+    const pushes = deliveries.flatMap((delivery) => buildPushes(context, delivery));
     const outcomes = await pushSender.send(pushes, { signal });
 
     const deadTokens = pushes
