@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { RESPONSE_STATUSES } from "../enums.js";
 import { MAX_MESSAGE_LENGTH } from "../limits.js";
 import { createRequiredTextSchema, idSchema, instantSchema } from "./common.js";
+import { responseSchema } from "./responses.js";
 import { vacancySchema } from "./vacancies.js";
 
 /** The kinds of status line that a response leaves in its conversation. */
@@ -50,7 +50,7 @@ export const conversationSchema = z.strictObject({
     name: z.string().nullable().describe("Null for a deleted account"),
   }),
   vacancy: vacancySchema,
-  response: z.strictObject({ id: idSchema, status: z.enum(RESPONSE_STATUSES) }).nullable(),
+  response: responseSchema.nullable(),
   sendRefusal: z
     .enum(["recipient_deleted", "recipient_blocked", "recipient_unavailable"])
     .nullable()

@@ -1,4 +1,5 @@
 import { isBlockedSql } from "../moderation/block-sql.js";
+import { RESPONSE_COLUMNS_SQL } from "../responses/response-sql.js";
 import { buildJsonObjectSql, buildVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
 import { isVisibleToSql, selectOtherPartySql, selectSendRefusalSql } from "./conversation-sql.js";
 import { buildMessageJsonSql } from "./message-sql.js";
@@ -16,10 +17,9 @@ function selectConversationsSql(members) {
              'name', CASE WHEN other_party.id = conversations.locum_id THEN other_party.display_name
                      ELSE coalesce(other_party.practice_name, other_party.display_name) END
            ) AS other_party,
-           (SELECT ${buildJsonObjectSql(buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" }))}
-            FROM vacancies WHERE vacancies.id = conversations.vacancy_id
-           ) AS vacancy,
-           (SELECT json_build_object('id', responses.id::text, 'status', responses.status)
+           ${buildJsonObjectSql(buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" }))}
+             AS vacancy,
+           (SELECT ${buildJsonObjectSql(RESPONSE_COLUMNS_SQL)}
             FROM responses
             WHERE responses.vacancy_id = conversations.vacancy_id
               AND responses.locum_id = conversations.locum_id
@@ -27,6 +27,7 @@ function selectConversationsSql(members) {
            ${selectSendRefusalSql({ senderId: "$1", recipient: "other_party" })} AS send_refusal
     FROM ${members} AS members
     JOIN conversations ON conversations.id = members.conversation_id
+    JOIN vacancies ON vacancies.id = conversations.vacancy_id
     JOIN users AS other_party ON other_party.id = ${selectOtherPartySql("$1")}`;
 }
 
@@ -44,17 +45,19 @@ const INBOX_PAGE_SQL = `(
   LIMIT $5
 )`;
 
+const LIST_CONVERSATIONS = {
+  name: "list-conversations",
+  text: `${selectConversationsSql(INBOX_PAGE_SQL)}
+    ORDER BY members.last_message_at DESC, members.conversation_id DESC`,
+};
+
 export function findConversation(db, { userId, conversationId }, now) {
   return db.queryRow(FIND_CONVERSATION, [userId, now, conversationId]);
 }
 
 /** Resolves with up to `limit + 1` conversations that hold a message, latest first. */
 export function listConversations(db, { userId, cursor = ["infinity", 0], limit }, now) {
-  return db.queryRows(
-    `${selectConversationsSql(INBOX_PAGE_SQL)}
-     ORDER BY members.last_message_at DESC, members.conversation_id DESC`,
-    [userId, now, ...cursor, limit + 1],
-  );
+  return db.queryRows(LIST_CONVERSATIONS, [userId, now, ...cursor, limit + 1]);
 }
 
 /** Resolves with `{ vacancyId, otherPartyId }`, or undefined if `userId` may not see it. */
