@@ -1,3 +1,10 @@
-const { createMetroConfig } = require("./metro.base.config");
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
 
-module.exports = createMetroConfig(__dirname);
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: path.join(__dirname, "src/styles/global.css"),
+  configPath: path.join(__dirname, "tailwind.config.js"),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

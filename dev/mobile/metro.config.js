@@ -1,3 +1,1 @@
-const { createMetroConfig } = require("../../mobile/metro.base.config");
-
-module.exports = createMetroConfig(__dirname);
+module.exports = require("../../mobile/metro.config");

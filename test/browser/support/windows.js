@@ -1,0 +1,38 @@
+import { interceptWebSockets } from "./network.js";
+
+const CONTEXT_DEFAULTS = {
+  viewport: { width: 390, height: 844 },
+  locale: "en-GB",
+  // Far from Dutch time, so that any use of the device's zone shows.
+  timezoneId: "America/Los_Angeles",
+  reducedMotion: "reduce",
+};
+
+async function createSignedInState(server, user) {
+  const account = await user.api.get("/account");
+  const state = { user: account, activeRole: account.roles[0], language: account.language };
+  const localStorage = [
+    { name: "aflos.token", value: user.token },
+    { name: "aflos.session", value: JSON.stringify({ state, version: 0 }) },
+  ];
+  return { cookies: [], origins: [{ origin: server.url, localStorage }] };
+}
+
+/** Returns a blank page with storage of its own, on the server's clock, signed in if `user` is given. */
+export async function createWindow({ browser, server, user, contextOptions }) {
+  const context = await browser.newContext({
+    ...CONTEXT_DEFAULTS,
+    baseURL: `${server.url}/app/`,
+    storageState: user ? await createSignedInState(server, user) : undefined,
+    ...contextOptions,
+  });
+  await context.clock.install({ time: server.clock.now() });
+  const page = await context.newPage();
+  await interceptWebSockets(page);
+  return page;
+}
+
+export async function closeWindow(page) {
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await page.context().close();
+}
