@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { browserFileExporter } from "./browserFileExporter";
+import { deviceLocation } from "./deviceLocation";
 import { logCrashReporter } from "./logCrashReporter";
 
 export const browserServices = {
@@ -7,4 +8,5 @@ export const browserServices = {
   secureStore: AsyncStorage,
   crashReporter: logCrashReporter,
   fileExporter: browserFileExporter,
+  location: deviceLocation,
 };

@@ -1,3 +1,5 @@
+import { Linking } from "react-native";
+import { deviceLocation } from "./deviceLocation";
 import { createPhoneCrashReporter } from "./phoneCrashReporter";
 import { phoneFileExporter } from "./phoneFileExporter";
 import { phoneSecureStore } from "./phoneSecureStore";
@@ -6,4 +8,5 @@ export const phoneServices = {
   secureStore: phoneSecureStore,
   crashReporter: createPhoneCrashReporter(),
   fileExporter: phoneFileExporter,
+  location: { ...deviceLocation, openSettings: () => Linking.openSettings() },
 };

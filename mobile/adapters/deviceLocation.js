@@ -1,0 +1,35 @@
+import { SECOND_MS } from "@aflos/rules/limits";
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  PermissionStatus,
+  requestForegroundPermissionsAsync,
+} from "expo-location";
+
+// expo-location has no timeout of its own, and indoors a fix may never come.
+const POSITION_TIMEOUT_MS = 20 * SECOND_MS;
+
+function getPositionWithTimeout() {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
+    getCurrentPositionAsync({ accuracy: Accuracy.Balanced })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const deviceLocation = {
+  /** Resolves with whether the app may use the location while it is in the foreground. */
+  async requestPermission() {
+    const { status } = await requestForegroundPermissionsAsync();
+    return status === PermissionStatus.GRANTED;
+  },
+
+  async getPosition() {
+    const { coords } = await getPositionWithTimeout();
+    return { lat: coords.latitude, lng: coords.longitude };
+  },
+};
