@@ -87,7 +87,8 @@ export const postingSchema = vacancySchema.extend({
   group: z.enum(POSTING_GROUPS),
   newResponseCount: z.int(),
   waitingResponseCount: z.int(),
-  alertedCount: roundedLocumCountSchema,
+  // Null while the matching locums are still being found.
+  alertedCount: roundedLocumCountSchema.nullable(),
 });
 
 export const postingCountsSchema = z.record(postingSchema.shape.group, z.int());

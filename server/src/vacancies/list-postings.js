@@ -15,7 +15,7 @@ export const postingsQuerySchema = z.strictObject({
 export const postingsPageSchema = createPageSchema(postingSchema);
 
 function toPosting({ groupIndex, sortTime, alertedCount, ...posting }) {
-  return { ...posting, alertedCount: roundLocumCount(alertedCount) };
+  return { ...posting, alertedCount: alertedCount === null ? null : roundLocumCount(alertedCount) };
 }
 
 /** Lists by group; upcoming postings soonest first, past ones most recent first. */

@@ -25,7 +25,9 @@ export function findPostings(db, { clientId, now, period, cursor = [0, 0, 0], ro
      )
      SELECT ${buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" })},
             ${GROUP} AS "group", page.group_index, page.sort_time, response_counts.*,
-            coalesce(alert_counts.locum_count, 0) AS alerted_count
+            CASE WHEN page.id NOT IN (SELECT unnest(vacancy_ids) FROM alert_runs)
+              THEN coalesce(alert_counts.locum_count, 0)
+            END AS alerted_count
      FROM page
      JOIN vacancies ON vacancies.id = page.id
      LEFT JOIN alert_counts ON alert_counts.vacancy_id = page.id

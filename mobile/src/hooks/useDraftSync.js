@@ -1,0 +1,41 @@
+import { SECOND_MS } from "@aflos/rules/limits";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { isRefusal, publishDraft, retractDraft } from "@/contexts/draftLifecycle";
+import { selectNextDraftToSend, useDraftStore } from "@/contexts/draftStore";
+import { invalidatePostingQueries } from "@/services/postings";
+import { showToast } from "@/services/toasts";
+import { translator } from "@/services/translator";
+import { useIsOnline } from "./useIsOnline";
+
+const RETRY_INTERVAL_MS = 20 * SECOND_MS;
+
+async function sendDraft(draft, queryClient) {
+  try {
+    if (draft.isDiscarded) {
+      await retractDraft(draft);
+    } else {
+      await publishDraft(draft);
+      showToast(translator.t("drafts.published"));
+    }
+  } catch (error) {
+    if (!isRefusal(error)) return;
+    const textKey = draft.isDiscarded ? "drafts.retractRefused" : "drafts.publishRefused";
+    showToast(translator.t(textKey, { reason: error.message }), { type: "error" });
+  }
+  invalidatePostingQueries(queryClient);
+}
+
+/** Sends the drafts one at a time while the server can be reached. Every request is idempotent. */
+export function useDraftSync() {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const draft = useDraftStore(selectNextDraftToSend);
+
+  useEffect(() => {
+    if (!draft || !isOnline) return undefined;
+    sendDraft(draft, queryClient);
+    const retryTimer = setInterval(() => sendDraft(draft, queryClient), RETRY_INTERVAL_MS);
+    return () => clearInterval(retryTimer);
+  }, [draft, isOnline, queryClient]);
+}
