@@ -39,6 +39,10 @@ export function usePostShift(editedDraftId) {
     }
   }
 
-  const form = usePostingForm({ initialPosting: editedDraft?.posting, save: publish, onSaved: () => openScreen("MyPostings") });
+  const form = usePostingForm({
+    initialPosting: editedDraft?.posting,
+    save: publish,
+    onSaved: () => openScreen("MyPostings"),
+  });
   return { form, editedDraft };
 }

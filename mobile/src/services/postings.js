@@ -15,7 +15,11 @@ export function editPosting({ id, version }, changes) {
 }
 
 export function repeatPosting({ id, version }, dates, idempotencyKey) {
-  return api.post(`/vacancies/${id}/repeat`, { dates, version }, withIdempotencyKey(idempotencyKey));
+  return api.post(
+    `/vacancies/${id}/repeat`,
+    { dates, version },
+    withIdempotencyKey(idempotencyKey),
+  );
 }
 
 export function closePosting({ id }) {

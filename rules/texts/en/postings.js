@@ -25,13 +25,17 @@ export default {
     close: "Close",
     delete: "Delete",
     closeTitle: "Close this posting?",
-    closeMessage_zero: "Locums can no longer find it or respond, and those still waiting are told. It can't be reopened.",
-    closeMessage_one: "The locum you accepted stays booked. Others can no longer respond, and those still waiting are told. It can't be reopened.",
-    closeMessage_other: "The {{count}} locums you accepted stay booked. Others can no longer respond, and those still waiting are told. It can't be reopened.",
+    closeMessage_zero:
+      "Locums can no longer find it or respond, and those still waiting are told. It can't be reopened.",
+    closeMessage_one:
+      "The locum you accepted stays booked. Others can no longer respond, and those still waiting are told. It can't be reopened.",
+    closeMessage_other:
+      "The {{count}} locums you accepted stay booked. Others can no longer respond, and those still waiting are told. It can't be reopened.",
     closeConfirm: "Close posting",
     closed: "Posting closed",
     deleteTitle: "Delete this posting?",
-    deleteMessage: "It leaves your postings for good. Locums who responded see that it was removed, and your conversations stay.",
+    deleteMessage:
+      "It leaves your postings for good. Locums who responded see that it was removed, and your conversations stay.",
     deleteConfirm: "Delete posting",
     deleted: "Posting deleted",
     deleteUnavailable: "A posting with a booked locum can't be deleted.",
@@ -53,11 +57,13 @@ export default {
     published: "Your shift is online",
     save: "Save changes",
     saved: "Changes saved",
-    locked: "A locum is booked, so the location, type and times are locked and the rate can only go up.",
+    locked:
+      "A locum is booked, so the location, type and times are locked and the rate can only go up.",
     outdated: "This posting changed while you were editing it.",
     reload: "Start over from the latest version",
     inactiveTitle: "This posting can't be edited",
-    inactiveMessage: "It is closed or has ended. Post a new shift, or repeat this one on another date.",
+    inactiveMessage:
+      "It is closed or has ended. Post a new shift, or repeat this one on another date.",
   },
   reach: {
     incomplete: "Fill in the shift to see how many locums it fits",
@@ -68,7 +74,8 @@ export default {
   },
   editEffect: {
     none: "Saving sends no new alerts",
-    confirmation: "Locums who responded are asked to confirm the new terms before you can accept them",
+    confirmation:
+      "Locums who responded are asked to confirm the new terms before you can accept them",
     higherRate: "Locums who responded hear of the higher rate",
     fills: "This fills the posting, so locums can no longer respond",
     reopens: "This reopens the posting, without new alerts",
@@ -77,7 +84,8 @@ export default {
     title: "Repeat shift",
     shift_one: "{{start}} – {{end}} · 1 position",
     shift_other: "{{start}} – {{end}} · {{count}} positions",
-    instructions: "Pick the dates on which it starts. Tap a weekday to pick it for the whole month.",
+    instructions:
+      "Pick the dates on which it starts. Tap a weekday to pick it for the whole month.",
     previousMonth: "Previous month",
     nextMonth: "Next month",
     everyWeekday: "Every {{weekday}} of this month",
@@ -89,7 +97,8 @@ export default {
     publish_other: "Publish {{count}} shifts",
     published_one: "1 shift is online",
     published_other: "{{count}} shifts are online",
-    earlierSelectionPublished: "The dates you sent earlier are online after all. Your later changes to them are not.",
+    earlierSelectionPublished:
+      "The dates you sent earlier are online after all. Your later changes to them are not.",
   },
   drafts: {
     saved: "Saved as a draft. It is published as soon as Aflos can be reached.",
@@ -102,7 +111,8 @@ export default {
     editTitle: "Edit draft",
     discard: "Discard",
     discardTitle: "Discard this draft?",
-    discardMessage: "It will not be published. If it reached Aflos just before the connection dropped, it is taken offline once you are connected.",
+    discardMessage:
+      "It will not be published. If it reached Aflos just before the connection dropped, it is taken offline once you are connected.",
     discardChangesMessage: "Only your last changes are discarded. The posting stays online.",
     discardConfirm: "Discard draft",
     retractRefused: "A draft that you discarded could not be taken offline. {{reason}}",

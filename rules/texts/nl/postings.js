@@ -25,13 +25,17 @@ export default {
     close: "Sluit",
     delete: "Wis",
     closeTitle: "Deze vacature sluiten?",
-    closeMessage_zero: "Waarnemers kunnen hem niet meer vinden of erop reageren, en wie nog wacht krijgt bericht. Heropenen kan niet.",
-    closeMessage_one: "De waarnemer die je hebt geaccepteerd blijft geboekt. Anderen kunnen niet meer reageren, en wie nog wacht krijgt bericht. Heropenen kan niet.",
-    closeMessage_other: "De {{count}} waarnemers die je hebt geaccepteerd blijven geboekt. Anderen kunnen niet meer reageren, en wie nog wacht krijgt bericht. Heropenen kan niet.",
+    closeMessage_zero:
+      "Waarnemers kunnen hem niet meer vinden of erop reageren, en wie nog wacht krijgt bericht. Heropenen kan niet.",
+    closeMessage_one:
+      "De waarnemer die je hebt geaccepteerd blijft geboekt. Anderen kunnen niet meer reageren, en wie nog wacht krijgt bericht. Heropenen kan niet.",
+    closeMessage_other:
+      "De {{count}} waarnemers die je hebt geaccepteerd blijven geboekt. Anderen kunnen niet meer reageren, en wie nog wacht krijgt bericht. Heropenen kan niet.",
     closeConfirm: "Vacature sluiten",
     closed: "Vacature gesloten",
     deleteTitle: "Deze vacature verwijderen?",
-    deleteMessage: "Hij verdwijnt voorgoed uit je vacatures. Wie heeft gereageerd ziet dat hij is verwijderd, en je gesprekken blijven bewaard.",
+    deleteMessage:
+      "Hij verdwijnt voorgoed uit je vacatures. Wie heeft gereageerd ziet dat hij is verwijderd, en je gesprekken blijven bewaard.",
     deleteConfirm: "Vacature verwijderen",
     deleted: "Vacature verwijderd",
     deleteUnavailable: "Wissen kan niet: er is een waarnemer geboekt.",
@@ -53,11 +57,13 @@ export default {
     published: "Je dienst staat online",
     save: "Wijzigingen opslaan",
     saved: "Wijzigingen opgeslagen",
-    locked: "Er is een waarnemer geboekt. Locatie, soort en tijden staan daarom vast, en het tarief kan alleen omhoog.",
+    locked:
+      "Er is een waarnemer geboekt. Locatie, soort en tijden staan daarom vast, en het tarief kan alleen omhoog.",
     outdated: "Deze vacature is veranderd terwijl je hem aan het wijzigen was.",
     reload: "Opnieuw beginnen met de nieuwste versie",
     inactiveTitle: "Deze vacature kun je niet wijzigen",
-    inactiveMessage: "Hij is gesloten of afgelopen. Plaats een nieuwe dienst, of herhaal deze op een andere datum.",
+    inactiveMessage:
+      "Hij is gesloten of afgelopen. Plaats een nieuwe dienst, of herhaal deze op een andere datum.",
   },
   reach: {
     incomplete: "Vul de dienst in en zie hoeveel waarnemers je bereikt",
@@ -68,7 +74,8 @@ export default {
   },
   editEffect: {
     none: "Opslaan verstuurt geen nieuwe meldingen",
-    confirmation: "Wie al heeft gereageerd moet de nieuwe voorwaarden bevestigen voordat je kunt accepteren",
+    confirmation:
+      "Wie al heeft gereageerd moet de nieuwe voorwaarden bevestigen voordat je kunt accepteren",
     higherRate: "Wie al heeft gereageerd hoort van het hogere tarief",
     fills: "Hiermee is de vacature vervuld en kan niemand meer reageren",
     reopens: "Hiermee gaat de vacature weer open, zonder nieuwe meldingen",
@@ -77,7 +84,8 @@ export default {
     title: "Dienst herhalen",
     shift_one: "{{start}} – {{end}} · 1 plek",
     shift_other: "{{start}} – {{end}} · {{count}} plekken",
-    instructions: "Kies de datums waarop de dienst begint. Tik op een weekdag om die de hele maand te kiezen.",
+    instructions:
+      "Kies de datums waarop de dienst begint. Tik op een weekdag om die de hele maand te kiezen.",
     previousMonth: "Vorige maand",
     nextMonth: "Volgende maand",
     everyWeekday: "Elke {{weekday}} van deze maand",
@@ -89,7 +97,8 @@ export default {
     publish_other: "{{count}} diensten plaatsen",
     published_one: "1 dienst staat online",
     published_other: "{{count}} diensten staan online",
-    earlierSelectionPublished: "De datums die je eerder verstuurde staan toch online. Wat je daarna hebt veranderd niet.",
+    earlierSelectionPublished:
+      "De datums die je eerder verstuurde staan toch online. Wat je daarna hebt veranderd niet.",
   },
   drafts: {
     saved: "Bewaard als concept. Het wordt geplaatst zodra Aflos bereikbaar is.",
@@ -102,7 +111,8 @@ export default {
     editTitle: "Concept wijzigen",
     discard: "Gooi weg",
     discardTitle: "Dit concept weggooien?",
-    discardMessage: "Het wordt niet geplaatst. Kwam het net voor de storing toch aan, dan gaat het offline zodra je verbinding hebt.",
+    discardMessage:
+      "Het wordt niet geplaatst. Kwam het net voor de storing toch aan, dan gaat het offline zodra je verbinding hebt.",
     discardChangesMessage: "Alleen je laatste wijzigingen vervallen. De vacature blijft online.",
     discardConfirm: "Concept weggooien",
     retractRefused: "Een concept dat je weggooide kon niet offline worden gehaald. {{reason}}",

@@ -1,10 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { NoPostings, PostingListRow } from "@/components/postings/PostingListRow";
 import { Header } from "@/components/ui/Header";
+import { IconButton } from "@/components/ui/IconButton";
+import { PlusIcon } from "@/components/ui/icons";
+import { QueryList } from "@/components/ui/QueryList";
+import { RefreshButton } from "@/components/ui/RefreshButton";
 import { Screen } from "@/components/ui/Screen";
+import { useMyPostings } from "@/hooks/useMyPostings";
 
-export function MyPostingsScreen() {
+export function MyPostingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { query, rows, togglePast } = useMyPostings();
   return (
     <Screen>
-      <Header title="MyPostings" />
+      <Header
+        title={t("postings.title")}
+        right={
+          <>
+            <RefreshButton query={query} />
+            <IconButton
+              variant="accent"
+              icon={PlusIcon}
+              iconSize={26}
+              label={t("postingForm.postTitle")}
+              onPress={() => navigation.navigate("PostShift")}
+            />
+          </>
+        }
+      />
+      <QueryList
+        query={query}
+        items={rows}
+        getItemType={(row) => row.kind}
+        renderItem={({ item, index }) => (
+          <PostingListRow row={item} isFirst={index === 0} onTogglePast={togglePast} />
+        )}
+        empty={<NoPostings title={t("postings.emptyTitle")} />}
+      />
     </Screen>
   );
 }

@@ -17,7 +17,9 @@ export function DraftCard({ draft }) {
   function requestDiscard() {
     confirm({
       title: t("drafts.discardTitle"),
-      message: t(draft.refusal?.vacancyId ? "drafts.discardChangesMessage" : "drafts.discardMessage"),
+      message: t(
+        draft.refusal?.vacancyId ? "drafts.discardChangesMessage" : "drafts.discardMessage",
+      ),
       confirmLabel: t("drafts.discardConfirm"),
       isDestructive: true,
       action: () => discardDraft(draft),

@@ -28,7 +28,11 @@ function MonthSwitcher({ month, minMonth, onChange }) {
       <Text variant="heading" aria-live="polite" className="flex-1 text-center capitalize">
         {formatInstant(getDutchDayStart(`${month}-01`), "LLLL yyyy")}
       </Text>
-      <IconButton icon={ChevronRightIcon} label={t("repeat.nextMonth")} onPress={() => onChange(addMonths(month, 1))} />
+      <IconButton
+        icon={ChevronRightIcon}
+        label={t("repeat.nextMonth")}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
     </View>
   );
 }
@@ -73,7 +77,11 @@ function DayCell({ date, isSelected, isMarked, disabled, onPress }) {
           isMarked ? "border-primary" : "border-transparent",
         )}
       >
-        <Text variant="label" color={isSelected ? "onPrimary" : "foreground"} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+        <Text
+          variant="label"
+          color={isSelected ? "onPrimary" : "foreground"}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        >
           {Number(date.slice(8))}
         </Text>
       </View>
@@ -86,7 +94,9 @@ export function MultiDateCalendar({ selectedDates, markedDate, isSelectable, onT
   const today = toDutchDate(useFormats().now);
   const [month, setMonth] = useState(getMonth(markedDate > today ? markedDate : today));
   const weeks = listWeeks(month);
-  const selectableDates = weeks.flat().filter((date) => getMonth(date) === month && isSelectable(date));
+  const selectableDates = weeks
+    .flat()
+    .filter((date) => getMonth(date) === month && isSelectable(date));
 
   function renderDay(date) {
     if (getMonth(date) !== month) return <View key={date} className="flex-1" />;
@@ -112,7 +122,9 @@ export function MultiDateCalendar({ selectedDates, markedDate, isSelectable, onT
           <WeekdayButton
             key={index}
             sampleDate={sampleDate}
-            dates={weeks.map((week) => week[index]).filter((date) => selectableDates.includes(date))}
+            dates={weeks
+              .map((week) => week[index])
+              .filter((date) => selectableDates.includes(date))}
             onToggle={onToggle}
           />
         ))}

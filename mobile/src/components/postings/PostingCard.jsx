@@ -23,7 +23,10 @@ function PositionsMeter({ positions, positionsFilled }) {
         {Array.from({ length: positions }, (_, index) => (
           <View
             key={index}
-            className={joinClasses("h-1.5 rounded-full", index < positionsFilled ? "bg-primary" : "bg-track")}
+            className={joinClasses(
+              "h-1.5 rounded-full",
+              index < positionsFilled ? "bg-primary" : "bg-track",
+            )}
             style={{ width }}
           />
         ))}
@@ -38,11 +41,18 @@ function AttentionPill({ posting }) {
   const { t } = useTranslation();
   const now = useNow();
   if (posting.newResponseCount > 0) {
-    return <Pill tint="amber" label={t("postings.newResponses", { count: posting.newResponseCount })} />;
+    return (
+      <Pill tint="amber" label={t("postings.newResponses", { count: posting.newResponseCount })} />
+    );
   }
   if (!isOpen(posting, now)) return <PostingStatusPill vacancy={posting} />;
   if (posting.waitingResponseCount === 0) return null;
-  return <Pill tint="blue" label={t("postings.waitingResponses", { count: posting.waitingResponseCount })} />;
+  return (
+    <Pill
+      tint="blue"
+      label={t("postings.waitingResponses", { count: posting.waitingResponseCount })}
+    />
+  );
 }
 
 export const PostingCard = memo(function PostingCard({ posting }) {
@@ -50,10 +60,15 @@ export const PostingCard = memo(function PostingCard({ posting }) {
   const navigation = useNavigation();
   const { id, alertedCount, positions, positionsFilled } = posting;
   return (
-    <Card className="gap-2.5" onPress={() => navigation.navigate("PostingDetail", { vacancyId: id })}>
+    <Card
+      className="gap-2.5"
+      onPress={() => navigation.navigate("PostingDetail", { vacancyId: id })}
+    >
       <PostingSummary posting={posting}>
         <Text variant="detail">
-          {alertedCount === null ? t("postings.alerting") : t("postings.alerted", { count: alertedCount })}
+          {alertedCount === null
+            ? t("postings.alerting")
+            : t("postings.alerted", { count: alertedCount })}
         </Text>
       </PostingSummary>
       <View className="flex-row flex-wrap items-center justify-between gap-2">

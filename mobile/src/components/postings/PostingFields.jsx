@@ -47,7 +47,12 @@ export function ShiftTypeField({ control, disabled, onChanged }) {
       options={VACANCY_TYPES.map((value) => ({ value, label: t(`shiftTitle.${value}`) }))}
       value={type}
       prefix={
-        type && <Icon icon={SHIFT_TYPE_ICONS[type]} color={getContentColorName(TINT_BY_VACANCY_TYPE[type])} />
+        type && (
+          <Icon
+            icon={SHIFT_TYPE_ICONS[type]}
+            color={getContentColorName(TINT_BY_VACANCY_TYPE[type])}
+          />
+        )
       }
       error={fieldState.error?.message}
       disabled={disabled}

@@ -12,13 +12,27 @@ import { EditEffectHint, PayHint, ReachHint } from "./PostingHints";
 /** The one form of Post shift and Edit. `form` comes from usePostingForm; `notice` leads it. */
 export function PostingForm({ form, notice }) {
   const { t } = useTranslation();
-  const { control, original, scrollRef, contentRef, registerRow, setTime, updateTimes, isSaving, submit } = form;
+  const {
+    control,
+    original,
+    scrollRef,
+    contentRef,
+    registerRow,
+    setTime,
+    updateTimes,
+    isSaving,
+    submit,
+  } = form;
   const positionsFilled = original?.positionsFilled ?? 0;
   const isLocked = positionsFilled > 0;
 
   const footer = (
     <>
-      {original ? <EditEffectHint control={control} original={original} /> : <ReachHint control={control} />}
+      {original ? (
+        <EditEffectHint control={control} original={original} />
+      ) : (
+        <ReachHint control={control} />
+      )}
       <Button
         label={t(original ? "postingForm.save" : "postingForm.publish")}
         isLoading={isSaving}

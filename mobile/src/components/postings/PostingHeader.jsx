@@ -36,7 +36,12 @@ function PostingActions({ vacancy }) {
           onPress={() => navigation.navigate("RepeatPosting", params)}
         />
         {canChange && (
-          <Chip variant="header" icon={LockIcon} label={t("postingDetail.close")} onPress={requestClose} />
+          <Chip
+            variant="header"
+            icon={LockIcon}
+            label={t("postingDetail.close")}
+            onPress={requestClose}
+          />
         )}
         <Chip
           variant="header"
@@ -65,7 +70,11 @@ export function PostingHeader({ vacancy }) {
     t("postings.positionsFilled", { positionsFilled, positions }),
   ];
   return (
-    <Header leading="back" title={t(`shiftTitle.${vacancy.type}`)} right={<PostingStatusPill vacancy={vacancy} />}>
+    <Header
+      leading="back"
+      title={t(`shiftTitle.${vacancy.type}`)}
+      right={<PostingStatusPill vacancy={vacancy} />}
+    >
       <View className="-mb-1 gap-0.5">
         <Text variant="figure" color="onHeader">
           {formatShiftPeriod(vacancy)}

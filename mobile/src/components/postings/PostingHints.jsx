@@ -37,7 +37,9 @@ export function PayHint({ control, original }) {
         <Text variant="detail">{` · ${t("postingForm.dutchTime")}`}</Text>
       </Text>
       {posting.ratePerHour > 0 && (
-        <Text variant="label">{t("postings.payPerLocum", { amount: formatTotalPay(posting) })}</Text>
+        <Text variant="label">
+          {t("postings.payPerLocum", { amount: formatTotalPay(posting) })}
+        </Text>
       )}
     </View>
   );
@@ -52,7 +54,9 @@ function getReachTextKey({ isComplete, isError, locumCount }) {
 export function ReachHint({ control }) {
   const { t } = useTranslation();
   const reach = useReach(toPartialPosting(useWatch({ control })));
-  return <FooterHint icon={BellRingIcon} text={t(getReachTextKey(reach), { count: reach.locumCount })} />;
+  return (
+    <FooterHint icon={BellRingIcon} text={t(getReachTextKey(reach), { count: reach.locumCount })} />
+  );
 }
 
 function getEditEffectTextKey(original, edited) {

@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
-import { ChevronDownIcon, ChevronUpIcon, ClipboardListIcon, ClockIcon, PlusIcon } from "@/components/ui/icons";
+import {
+  ChevronDownIcon,
+  ChevronUpIcon,
+  ClipboardListIcon,
+  ClockIcon,
+  PlusIcon,
+} from "@/components/ui/icons";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import { DraftCard } from "./DraftCard";

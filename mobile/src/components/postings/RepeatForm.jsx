@@ -31,7 +31,12 @@ function SelectedDates({ dates, onToggle }) {
       <SectionHeading title={t("repeat.selected")} count={dates.length} />
       <View className="flex-row flex-wrap gap-x-2">
         {dates.map((date) => (
-          <Chip key={date} label={formatCalendarDate(date)} isRemovable onPress={() => onToggle([date])} />
+          <Chip
+            key={date}
+            label={formatCalendarDate(date)}
+            isRemovable
+            onPress={() => onToggle([date])}
+          />
         ))}
       </View>
     </View>
@@ -62,7 +67,12 @@ export function RepeatForm({ vacancy }) {
             })}
           />
         </View>
-        <MultiDateCalendar selectedDates={dates} markedDate={originalDate} isSelectable={isSelectable} onToggle={toggleDates} />
+        <MultiDateCalendar
+          selectedDates={dates}
+          markedDate={originalDate}
+          isSelectable={isSelectable}
+          onToggle={toggleDates}
+        />
         <SelectedDates dates={dates} onToggle={toggleDates} />
       </ContentScrollView>
       <Footer>

@@ -67,7 +67,16 @@ function WheelPicker({ label, value, valueText, options, disabled, onChange, chi
 }
 
 /** Elsewhere the picker opens its own list, so it lies transparently over `children`. */
-function DropdownPicker({ label, value, placeholder, options, disabled, onChange, onFocusChange, children }) {
+function DropdownPicker({
+  label,
+  value,
+  placeholder,
+  options,
+  disabled,
+  onChange,
+  onFocusChange,
+  children,
+}) {
   return (
     <View>
       <View aria-hidden>{children}</View>
@@ -90,7 +99,16 @@ function DropdownPicker({ label, value, placeholder, options, disabled, onChange
 const PlatformPicker = Platform.OS === "ios" ? WheelPicker : DropdownPicker;
 
 /** `options` lists `{ value, label }`; `value` is null until one is chosen. `prefix` is an element. */
-export function SelectField({ label, value, options, placeholder, prefix, error, disabled = false, onChange }) {
+export function SelectField({
+  label,
+  value,
+  options,
+  placeholder,
+  prefix,
+  error,
+  disabled = false,
+  onChange,
+}) {
   const [isFocused, setIsFocused] = useState(false);
   const valueText = options.find((option) => option.value === value)?.label ?? placeholder;
   return (
