@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MAX_BODY_KILOBYTES } from "@aflos/rules/limits";
+import { buildSignUpFields, createPageClient } from "../../support/page-client.js";
 import { startTestServer } from "../../support/test-server.js";
-import { buildSignUpFields, createPageClient } from "../accounts/page-client.js";
 import { BAD_PARAMETER_VALUES } from "./bad-values.js";
 import { getDataFingerprint } from "./data-fingerprint.js";
 
