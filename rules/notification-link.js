@@ -1,6 +1,14 @@
-/** Returns the screen and the link path that a notification opens. */
+/** Returns the screen that a push opens, with its params, and the path that a mail links to. */
 export function getNotificationLink({ role, vacancyId, conversationId }) {
-  if (conversationId) return { screen: "Conversation", path: `conversations/${conversationId}` };
-  if (role === "client") return { screen: "PostingDetail", path: `postings/${vacancyId}` };
-  return { screen: "VacancyDetail", path: `vacancies/${vacancyId}` };
+  if (conversationId) {
+    return {
+      screen: "Conversation",
+      params: { conversationId },
+      path: `conversations/${conversationId}`,
+    };
+  }
+  if (role === "client") {
+    return { screen: "PostingDetail", params: { vacancyId }, path: `postings/${vacancyId}` };
+  }
+  return { screen: "VacancyDetail", params: { vacancyId }, path: `vacancies/${vacancyId}` };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { UNSUPPORTED_PUSH_CHANNEL } from "@/services/PushChannel";
 import { browserFileExporter } from "./browserFileExporter";
 import { deviceLocation } from "./deviceLocation";
 import { logCrashReporter } from "./logCrashReporter";
@@ -9,4 +10,5 @@ export const browserServices = {
   crashReporter: logCrashReporter,
   fileExporter: browserFileExporter,
   location: deviceLocation,
+  pushChannel: UNSUPPORTED_PUSH_CHANNEL,
 };
