@@ -1,5 +1,6 @@
-import { PREFIX_END, TOWN_LABEL_SQL } from "./town-sql.js";
+import { buildOpaqueParameterSql, PREFIX_END, TOWN_LABEL_SQL } from "./place-sql.js";
 
+const MAX_STREET_COUNT = 20;
 const MAX_POSTCODE_RANGE_COUNT = 50;
 // About 5 km each way at Dutch latitudes.
 const NEARBY_DEGREES = { lat: 0.045, lng: 0.073 };
@@ -10,6 +11,9 @@ const TOWN_COLUMNS_SQL = `
 
 const STREET_COLUMNS_SQL = `
   streets.id AS street_id, streets.name AS street_name, ${TOWN_COLUMNS_SQL}`;
+
+const POSTCODE_PREFIX_SQL = `
+  postcode BETWEEN ${buildOpaqueParameterSql(1, "text")} AND $1 || '${PREFIX_END}'`;
 
 /** Orders number_ranges by fit. The odd and even sides of a street have their own postcodes. */
 function buildRangeOrderSql(houseNumber) {
@@ -30,7 +34,8 @@ const LOCATE_MATCHES_SQL = `
   JOIN towns ON towns.id = streets.town_id
   LEFT JOIN LATERAL (
     SELECT * FROM number_ranges
-    WHERE number_ranges.street_id = streets.id AND $1::integer IS NOT NULL
+    WHERE number_ranges.street_id = streets.id
+      AND ${buildOpaqueParameterSql(1, "integer")} IS NOT NULL
     ORDER BY ${buildRangeOrderSql("$1")}
     LIMIT 1
   ) AS best_range ON true`;
@@ -40,11 +45,11 @@ const SELECT_ADDRESSES_BY_STREET = {
   text: `
     WITH matches AS (
       SELECT street_id, is_full_name, key = term AS is_exact_key
-      FROM unnest($2::text[]) AS term
+      FROM unnest(${buildOpaqueParameterSql(2, "text[]")}) AS term
       JOIN street_keys ON key BETWEEN term AND term || $3
-      WHERE $4::integer[] IS NULL OR town_id IN (SELECT unnest($4))
+      WHERE ${buildOpaqueParameterSql(4, "integer[]")} IS NULL OR town_id IN (SELECT unnest($4))
       ORDER BY is_exact_key DESC, is_full_name DESC, town_population DESC, key
-      LIMIT $5
+      LIMIT ${MAX_STREET_COUNT}
     )
     ${LOCATE_MATCHES_SQL}
     ORDER BY streets.name`,
@@ -63,7 +68,7 @@ const SELECT_ADDRESSES_NEAR_TOWNS = {
         AND abs(towns.lng - streets.lng) < ${NEARBY_DEGREES.lng}
       WHERE key = $2 AND is_full_name
       ORDER BY abs(towns.lat - streets.lat) + abs(towns.lng - streets.lng)
-      LIMIT $4
+      LIMIT ${MAX_STREET_COUNT}
     )
     ${LOCATE_MATCHES_SQL}`,
 };
@@ -74,13 +79,13 @@ const SELECT_ADDRESSES_BY_POSTCODE = {
     SELECT ${STREET_COLUMNS_SQL}, ranges.postcode, ranges.lat, ranges.lng, house_number,
       house_number BETWEEN first_number AND last_number AS has_house_number
     FROM (
-      SELECT * FROM number_ranges WHERE postcode BETWEEN $1 AND $1 || '${PREFIX_END}'
+      SELECT * FROM number_ranges WHERE ${POSTCODE_PREFIX_SQL}
       ORDER BY postcode
       LIMIT ${MAX_POSTCODE_RANGE_COUNT}
     ) AS ranges
     JOIN streets ON streets.id = ranges.street_id
     JOIN towns ON towns.id = streets.town_id
-    CROSS JOIN unnest($2::integer[]) AS house_number
+    CROSS JOIN unnest(${buildOpaqueParameterSql(2, "integer[]")}) AS house_number
     ORDER BY ranges.postcode, ${buildRangeOrderSql("house_number")}`,
 };
 
@@ -91,20 +96,20 @@ const SELECT_POSTCODE_AREA = {
     FROM (
       SELECT round(avg(lat)::numeric, 5) AS lat, round(avg(lng)::numeric, 5) AS lng,
         mode() WITHIN GROUP (ORDER BY street_id) AS street_id
-      FROM number_ranges WHERE postcode BETWEEN $1 AND $1 || '${PREFIX_END}'
+      FROM number_ranges WHERE ${POSTCODE_PREFIX_SQL}
     ) AS area
     JOIN streets ON streets.id = area.street_id
     JOIN towns ON towns.id = streets.town_id`,
 };
 
 /** Finds streets by one of `keys`, within `townIds` if given. `houseNumber` may be null. */
-export function listAddressesByStreet(db, { keys, isPrefix, townIds, houseNumber, limit }) {
+export function listAddressesByStreet(db, { keys, isPrefix, townIds, houseNumber }) {
   const rangeEnd = isPrefix ? PREFIX_END : "";
-  return db.queryRows(SELECT_ADDRESSES_BY_STREET, [houseNumber, keys, rangeEnd, townIds, limit]);
+  return db.queryRows(SELECT_ADDRESSES_BY_STREET, [houseNumber, keys, rangeEnd, townIds]);
 }
 
-export function listAddressesNearTowns(db, { key, townIds, houseNumber, limit }) {
-  return db.queryRows(SELECT_ADDRESSES_NEAR_TOWNS, [houseNumber, key, townIds, limit]);
+export function listAddressesNearTowns(db, { key, townIds, houseNumber }) {
+  return db.queryRows(SELECT_ADDRESSES_NEAR_TOWNS, [houseNumber, key, townIds]);
 }
 
 /** Resolves with a row for each of `houseNumbers` on each range; `postcode` may be a prefix. */

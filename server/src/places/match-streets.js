@@ -4,13 +4,14 @@ import { listStreetSplits } from "./parse-query.js";
 import { PENALTIES } from "./penalties.js";
 import { joinIntoKey, listTypoCorrections, splitIntoWords } from "./search-key.js";
 
-const MIN_KEY_LENGTH = 2;
+const MIN_KEY_LENGTH = { withTown: 2, withoutTown: 3 };
 const MIN_LAST_WORD_LENGTH = 7;
 // Bounds the queries that one request can cause. Real addresses need at most about six searches.
 const MAX_SEARCH_COUNT = 8;
 
 /** A search is a street split with its `key`, within `townMatches` or, without them, everywhere. */
 function listSearches({ addressText, townMatches }) {
+  const minKeyLength = townMatches ? MIN_KEY_LENGTH.withTown : MIN_KEY_LENGTH.withoutTown;
   return listStreetSplits(addressText)
     .filter((split) => townMatches || split.partsAfter.length === 0)
     .map((split) => {
@@ -19,7 +20,7 @@ function listSearches({ addressText, townMatches }) {
       );
       return { ...split, townMatches, words, key: joinIntoKey(words) };
     })
-    .filter(({ key }) => key.length >= MIN_KEY_LENGTH && /[a-z]/.test(key));
+    .filter(({ key }) => key.length >= minKeyLength && /[a-z]/.test(key));
 }
 
 function getStreetPenalty({ numberText }, { isFullName, isExactKey }) {
@@ -34,7 +35,7 @@ function getTownPenalty({ townMatches }, townId) {
   return Math.min(...ownMatches.map(({ penalty }) => penalty));
 }
 
-async function findCandidates(db, search, { keys, isPrefix = false, extraPenalty = 0, limit }) {
+async function findCandidates(db, search, { keys, isPrefix = false, extraPenalty = 0 }) {
   if (keys.length === 0) return [];
   const { houseNumber } = search;
   const townIds = search.townMatches?.map(({ town }) => town.id);
@@ -43,7 +44,6 @@ async function findCandidates(db, search, { keys, isPrefix = false, extraPenalty
     isPrefix,
     townIds,
     houseNumber,
-    limit,
   });
   return addresses.map((address) => {
     const penalty = getStreetPenalty(search, address) + getTownPenalty(search, address.townId);
@@ -51,8 +51,8 @@ async function findCandidates(db, search, { keys, isPrefix = false, extraPenalty
   });
 }
 
-function findByPrefix(db, search, limit) {
-  return findCandidates(db, search, { keys: [search.key], isPrefix: true, limit });
+function findByPrefix(db, search) {
+  return findCandidates(db, search, { keys: [search.key], isPrefix: true });
 }
 
 function expandStreetType(key) {
@@ -60,21 +60,21 @@ function expandStreetType(key) {
 }
 
 /** Forgives a typo, "ln" for "laan", and other titles or initials than the register has. */
-function findByCorrection(db, search, limit) {
+function findByCorrection(db, search) {
   const key = expandStreetType(search.key);
   const keys = [key, ...listTypoCorrections(key)];
   const lastWord = expandStreetType(search.words.at(-1));
   if (search.townMatches && lastWord.length >= MIN_LAST_WORD_LENGTH) keys.push(lastWord);
-  return findCandidates(db, search, { keys, extraPenalty: PENALTIES.correctedStreet, limit });
+  return findCandidates(db, search, { keys, extraPenalty: PENALTIES.correctedStreet });
 }
 
 /** The register lists the streets of Scheveningen under Den Haag. */
-async function findNearTown(db, search, limit) {
+async function findNearTown(db, search) {
   const townIds = search.townMatches?.filter(({ isExact }) => isExact).map(({ town }) => town.id);
   if (!townIds?.length) return [];
   const { houseNumber } = search;
   const key = expandStreetType(search.key);
-  const addresses = await listAddressesNearTowns(db, { key, townIds, houseNumber, limit });
+  const addresses = await listAddressesNearTowns(db, { key, townIds, houseNumber });
   return addresses.map((address) => {
     const penalty = address.typedTownHasStreets
       ? PENALTIES.streetInNeighbouringTown
@@ -84,18 +84,18 @@ async function findNearTown(db, search, limit) {
   });
 }
 
-async function runSearches(db, searches, finders, limit) {
+async function runSearches(db, searches, finders) {
   const candidates = [];
   for (const search of searches) {
-    for (const find of finders) candidates.push(...(await find(db, search, limit)));
+    for (const find of finders) candidates.push(...(await find(db, search)));
   }
   return candidates;
 }
 
 /** `splits` have an `addressText` and, if a town was recognised, `townMatches`. */
-export async function matchStreets(db, splits, limit) {
+export async function matchStreets(db, splits) {
   const searches = splits.flatMap(listSearches).slice(0, MAX_SEARCH_COUNT);
-  const candidates = await runSearches(db, searches, [findByPrefix], limit);
+  const candidates = await runSearches(db, searches, [findByPrefix]);
   if (candidates.length > 0) return candidates;
-  return runSearches(db, searches, [findNearTown, findByCorrection], limit);
+  return runSearches(db, searches, [findNearTown, findByCorrection]);
 }

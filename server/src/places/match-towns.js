@@ -26,7 +26,7 @@ function createTerm(split) {
     split,
     key,
     qualifiers,
-    corrections: new Set(listTypoCorrections(key)),
+    corrections: new Set(),
     endsQuery: split.townPosition !== "leading",
   };
 }
@@ -63,13 +63,6 @@ function createMatch(term, town) {
   };
 }
 
-function listMatches(term, towns) {
-  const matches = towns.flatMap((town) => createMatch(term, town));
-  const literalMatches = matches.filter(({ kind }) => kind !== "typo");
-  const hasGoodMatch = literalMatches.some(({ town, isExact }) => isExact || town.isOwnName);
-  return hasGoodMatch ? literalMatches : matches;
-}
-
 /** "Haag" in "Den Haag" and "Bergen" in "Bergen op Zoom" are part of a longer town name. */
 function isPartOfLongerName({ key }, terms) {
   return terms.some(
@@ -81,15 +74,38 @@ function isPartOfLongerName({ key }, terms) {
   );
 }
 
-/** Returns those of `splits` whose `townText` names a town, each with its `townMatches`. */
-export async function matchTowns(db, splits) {
-  const terms = splits.flatMap(createTerm);
+async function matchTerms(db, terms) {
+  if (terms.length === 0) return [];
   const towns = await listTownsByKeys(db, {
     keys: terms.flatMap((term) => [term.key, ...term.qualifiers.keys(), ...term.corrections]),
     prefixes: terms.filter((term) => term.endsQuery).map((term) => term.key),
   });
-  const matchedTerms = terms.map((term) => ({ ...term, townMatches: listMatches(term, towns) }));
-  return matchedTerms
-    .filter((term) => term.townMatches.length > 0 && !isPartOfLongerName(term, matchedTerms))
+  return terms.map((term) => ({
+    ...term,
+    townMatches: towns.flatMap((town) => createMatch(term, town)),
+  }));
+}
+
+function hasLiteralMatch({ townMatches }) {
+  return townMatches.some(({ town, isExact }) => isExact || town.isOwnName);
+}
+
+function addCorrections(term) {
+  const isArbitraryWordRun = !term.split.isDelimited && term.split.townText.includes(" ");
+  if (isArbitraryWordRun || hasLiteralMatch(term)) return term;
+  return { ...term, corrections: new Set(listTypoCorrections(term.key)) };
+}
+
+function isConclusive(term) {
+  const hasExactMatch = term.townMatches.some(({ isExact }) => isExact);
+  return term.endsQuery && (hasExactMatch || (term.split.isDelimited && hasLiteralMatch(term)));
+}
+
+/** Returns those of `splits` whose `townText` names a town, each with its `townMatches`. */
+export async function matchTowns(db, splits) {
+  let terms = await matchTerms(db, splits.flatMap(createTerm));
+  if (!terms.some(isConclusive)) terms = await matchTerms(db, terms.map(addCorrections));
+  return terms
+    .filter((term) => term.townMatches.length > 0 && !isPartOfLongerName(term, terms))
     .map(({ split, townMatches }) => ({ ...split, townMatches }));
 }

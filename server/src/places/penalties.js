@@ -1,6 +1,6 @@
 /** A candidate's penalty is the sum of those of its parts. The lowest is suggested first. */
 export const PENALTIES = {
-  town: { ownName: 0, otherName: 1, prefix: 1, district: 1.5, typo: 3 },
+  town: { ownName: 0, otherName: 1, prefix: 1, district: 1.5, typo: 4.25 },
   street: { fullName: 0, endOfName: 1, prefix: 2, prefixOfLaterWord: 3 },
   correctedStreet: 3,
   /** A house number says that the street's name is finished. */

@@ -1,5 +1,5 @@
 import { buildDistanceSql } from "../vacancies/distance-sql.js";
-import { PREFIX_END, TOWN_LABEL_SQL } from "./town-sql.js";
+import { buildOpaqueParameterSql, PREFIX_END, TOWN_LABEL_SQL } from "./place-sql.js";
 
 const TOWN_COLUMNS_SQL = `
   towns.id, towns.name, ${TOWN_LABEL_SQL} AS label, towns.municipality, towns.province,
@@ -10,12 +10,13 @@ const SELECT_TOWNS_BY_KEYS = {
   text: `
     SELECT matches.key, matches.is_own_name, ${TOWN_COLUMNS_SQL}
     FROM (
-      SELECT * FROM town_keys WHERE key = ANY ($1)
+      SELECT * FROM town_keys WHERE key = ANY (${buildOpaqueParameterSql(1, "text[]")})
       UNION
-      SELECT town_keys.* FROM unnest($2::text[]) AS prefix
+      SELECT town_keys.* FROM unnest(${buildOpaqueParameterSql(2, "text[]")}) AS prefix
       JOIN town_keys ON key BETWEEN prefix AND prefix || '${PREFIX_END}'
     ) AS matches
-    JOIN towns ON towns.id = matches.town_id`,
+    -- With a plain join, the planner hashes all towns for these few rows.
+    CROSS JOIN LATERAL (SELECT * FROM towns WHERE id = matches.town_id LIMIT 1) AS towns`,
 };
 
 const SELECT_NEAREST_TOWN = {

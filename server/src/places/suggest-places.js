@@ -10,28 +10,25 @@ async function listSplits(db, text) {
   return [...(await matchTowns(db, listTownSplits(text))), { addressText: text }];
 }
 
-async function matchNames(db, splits, limit) {
+async function matchNames(db, splits) {
   const townCandidates = splits.filter((split) => split.townMatches).flatMap(listTownCandidates);
-  return [...(await matchStreets(db, splits, limit)), ...townCandidates];
+  return [...(await matchStreets(db, splits)), ...townCandidates];
 }
 
-async function matchWithoutPostcode(db, text, limit) {
+async function matchWithoutPostcode(db, text) {
   const splits = await listSplits(db, text);
-  return [
-    ...(await matchPartialPostcode(db, text, splits)),
-    ...(await matchNames(db, splits, limit)),
-  ];
+  return [...(await matchPartialPostcode(db, text, splits)), ...(await matchNames(db, splits))];
 }
 
-async function matchWithPostcode(db, { text, postcode, remainder }, limit) {
+async function matchWithPostcode(db, { text, postcode, remainder }) {
   const splits = await listSplits(db, remainder);
   const agreeingCandidates = await matchPostcode(db, postcode, splits);
   if (agreeingCandidates.length > 0) return agreeingCandidates;
 
   return [
     // What looks like a postcode may be none, as in "Rijksweg 1200 De Meern".
-    ...(await matchWithoutPostcode(db, text, limit)),
-    ...(await matchNames(db, splits, limit)),
+    ...(await matchWithoutPostcode(db, text)),
+    ...(await matchNames(db, splits)),
     ...(await listPostcodeStreets(db, postcode, PENALTIES.contradictedPostcode)),
   ];
 }
@@ -55,7 +52,7 @@ export async function suggestPlaces({ db }, { query, limit }) {
   const text = cleanQuery(query);
   const postcodeParts = extractPostcode(text);
   const candidates = postcodeParts
-    ? await matchWithPostcode(db, { text, ...postcodeParts }, limit)
-    : await matchWithoutPostcode(db, text, limit);
+    ? await matchWithPostcode(db, { text, ...postcodeParts })
+    : await matchWithoutPostcode(db, text);
   return selectBestPlaces(candidates, limit);
 }

@@ -1,5 +1,19 @@
+import { splitIntoWords } from "../search-key.js";
+
 function cleanName(name) {
-  return name.normalize().replace(/\s+/g, " ");
+  return name
+    .normalize("NFKC")
+    .replace(/[\s\p{Control}]+/gu, " ")
+    .trim();
+}
+
+/** Returns a function that gives a name's spellings one key. It caches, as rows repeat a name. */
+function createGroupKeyFunction() {
+  let cached = {};
+  return (name) => {
+    if (name !== cached.name) cached = { name, key: splitIntoWords(name).join(" ") };
+    return cached.key;
+  };
 }
 
 /** Keeps `group.lat` and `group.lng` at the mean of the points added so far. */
@@ -16,9 +30,11 @@ function addPoint(group, { lat, lng }) {
 export function createAddressGroups() {
   const townsByKey = new Map();
   const streets = [];
+  const toTownKey = createGroupKeyFunction();
+  const toStreetKey = createGroupKeyFunction();
 
   function getTown({ town: name, municipality, province, lat, lng }) {
-    const key = `${name}\n${municipality}`.toLowerCase();
+    const key = toTownKey(`${name} in ${municipality}`);
     if (!townsByKey.has(key)) {
       townsByKey.set(key, {
         name: cleanName(name),
@@ -35,7 +51,7 @@ export function createAddressGroups() {
   }
 
   function getStreet(town, { street: name, lat, lng }) {
-    const key = name.toLowerCase();
+    const key = toStreetKey(name);
     if (!town.streetsByKey.has(key)) {
       const id = streets.length + 1;
       streets.push({ id, town, name: cleanName(name), ranges: [], addressCount: 0, lat, lng });

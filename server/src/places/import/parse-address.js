@@ -1,7 +1,14 @@
 const NETHERLANDS_BOUNDS = { south: 50.7, north: 53.7, west: 3.2, east: 7.3 };
 
 function parseCoordinate(text) {
-  return /^-?\d+([.,]\d+)?$/.test(text) ? Number(text.replace(",", ".")) : null;
+  const degrees = Number(text.replace(",", "."));
+  return text && Number.isFinite(degrees) ? degrees : null;
+}
+
+/** Also takes a spreadsheet's "1.119" and "12.0", which are unambiguous for a whole number. */
+function parseHouseNumber(text) {
+  const match = /^(\d{1,5}|\d{1,2}[.,\s]\d{3})(?:[.,]00?)?$/.exec(text);
+  return match && Number(match[1].replace(/\D/, ""));
 }
 
 function isInNetherlands({ lat, lng }) {
@@ -25,10 +32,9 @@ export function parseAddress(fields, { columnCount, columnIndexes }) {
     return { skipCause: "wrong number of fields" };
   }
   const readField = (name) => fields[columnIndexes[name]].trim();
-  const houseNumberText = readField("houseNumber");
   const address = {
     street: readField("street"),
-    houseNumber: /^\d{1,5}$/.test(houseNumberText) ? Number(houseNumberText) : null,
+    houseNumber: parseHouseNumber(readField("houseNumber")),
     postcode: readField("postcode").replace(/\s/g, "").toUpperCase() || null,
     town: readField("town"),
     municipality: readField("municipality"),
