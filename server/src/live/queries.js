@@ -30,7 +30,7 @@ export function listMatchingLocums(db, { vacancyIds, userIds }, now) {
      FROM users
      JOIN preferences ON preferences.user_id = users.id
      JOIN vacancies ON vacancies.id = ANY($1)
-     WHERE users.id = ANY($2) AND 'locum' = ANY(users.roles)
+     WHERE users.id = ANY($2) AND preferences.user_id = ANY($2) AND 'locum' = ANY(users.roles)
        AND ${buildMatchRuleSql({ ...relations, now: "$3" })}
      GROUP BY users.id`,
     [vacancyIds, userIds, now],

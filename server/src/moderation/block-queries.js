@@ -38,7 +38,8 @@ export function deleteBlock(db, { blockerId, blockedId }) {
 export function listBlocks(db, { blockerId, cursor = ["infinity", 0], limit }) {
   return db.queryRows(
     `SELECT blocked_id AS user_id, blocks.created_at,
-            CASE WHEN ${hasContactedSql({ locumId: "blocked_id", clientId: "$1" })}
+            CASE WHEN 'locum' = ANY(roles)
+                  AND ${hasContactedSql({ locumId: "blocked_id", clientId: "$1" })}
               THEN display_name ELSE coalesce(practice_name, display_name)
             END AS name
      FROM blocks
