@@ -27,17 +27,21 @@ async function publishOrFindEarlierVersion(draft) {
   }
 }
 
-/** Removes `draft` once it is online. On a failure it stays, with the reason if it was refused. */
+/**
+ * Removes `draft` once it is online. On a failure it stays, with the reason if it was refused.
+ * Resolves with false if `draft` was edited or discarded during the request.
+ */
 export async function publishDraft(draft) {
   let earlierVersion = null;
   try {
     earlierVersion = await publishOrFindEarlierVersion(draft);
-    if (!isCurrentDraft(draft)) return;
+    if (!isCurrentDraft(draft)) return false;
     if (earlierVersion && listChangedFields(earlierVersion, draft.posting).length > 0) {
       // FIRST_VERSION keeps the draft from overwriting an edit made on another device.
       await editPosting({ id: earlierVersion.id, version: FIRST_VERSION }, draft.posting);
     }
     if (isCurrentDraft(draft)) removeDraft(draft.id);
+    return true;
   } catch (error) {
     if (isRefusal(error) && isCurrentDraft(draft)) {
       const refusal = { message: describeRefusal(error), vacancyId: earlierVersion?.id };

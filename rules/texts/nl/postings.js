@@ -66,7 +66,7 @@ export default {
       "Hij is gesloten of afgelopen. Plaats een nieuwe dienst, of herhaal deze op een andere datum.",
   },
   reach: {
-    incomplete: "Vul de dienst in en zie hoeveel waarnemers je bereikt",
+    incomplete: "Vul de dienst in om je bereik te zien",
     counting: "Waarnemers tellen…",
     unavailable: "Passende waarnemers horen het zodra hij online staat",
     locums_zero: "Past bij de wensen van minder dan 10 waarnemers",
@@ -91,7 +91,7 @@ export default {
     everyWeekday: "Elke {{weekday}} van deze maand",
     selected: "Gekozen",
     limitReached: "Je kunt maximaal {{max}} datums tegelijk kiezen.",
-    oneAlert: "Waarnemers krijgen één melding voor al deze datums",
+    oneAlert: "Waarnemers krijgen hiervan één melding",
     publish_zero: "Plaatsen",
     publish_one: "1 dienst plaatsen",
     publish_other: "{{count}} diensten plaatsen",

@@ -2,7 +2,7 @@ import { hasBookings, isActive } from "@aflos/rules/postings";
 import { getTownName } from "@aflos/rules/text";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { Header } from "@/components/ui/Header";
 import { CopyIcon, LockIcon, PencilIcon, TrashIcon } from "@/components/ui/icons";
@@ -11,6 +11,16 @@ import { useFormats } from "@/hooks/useFormats";
 import { useNow } from "@/hooks/useNow";
 import { usePostingActions } from "@/hooks/usePostingActions";
 import { PostingStatusPill } from "./PostingStatusPill";
+
+// On a narrower screen, the four actions fit one row only without their icons.
+const MIN_WIDTH_FOR_ICONS = 375;
+
+function ActionChip({ icon, ...props }) {
+  const { width } = useWindowDimensions();
+  return (
+    <Chip variant="header" icon={width >= MIN_WIDTH_FOR_ICONS ? icon : undefined} {...props} />
+  );
+}
 
 function PostingActions({ vacancy }) {
   const { t } = useTranslation();
@@ -22,29 +32,21 @@ function PostingActions({ vacancy }) {
     <View>
       <View className="flex-row flex-wrap gap-x-1.5">
         {canChange && (
-          <Chip
-            variant="header"
+          <ActionChip
             icon={PencilIcon}
             label={t("postingDetail.edit")}
             onPress={() => navigation.navigate("EditPosting", params)}
           />
         )}
-        <Chip
-          variant="header"
+        <ActionChip
           icon={CopyIcon}
           label={t("postingDetail.repeat")}
           onPress={() => navigation.navigate("RepeatPosting", params)}
         />
         {canChange && (
-          <Chip
-            variant="header"
-            icon={LockIcon}
-            label={t("postingDetail.close")}
-            onPress={requestClose}
-          />
+          <ActionChip icon={LockIcon} label={t("postingDetail.close")} onPress={requestClose} />
         )}
-        <Chip
-          variant="header"
+        <ActionChip
           icon={TrashIcon}
           label={t("postingDetail.delete")}
           disabled={hasBookings(vacancy)}
