@@ -1,7 +1,8 @@
 import { setApiCredentials } from "@/services/api";
-import { fetchAccount, requestAccessToken, revokeAccessToken } from "@/services/auth";
-import { rememberCurrentScreens } from "@/services/navigation";
+import { fetchAccount, requestAccessToken } from "@/services/auth";
+import { clearDestination, rememberCurrentScreens } from "@/services/navigation";
 import { removePersistedQueries } from "@/services/queryPersistence";
+import { queueTokenRevocation, revokeQueuedTokens } from "@/services/tokenRevocation";
 import { clearAccountStores, loadAccountStores } from "./accountStores";
 import { setLanguage, setUser, useSessionStore } from "./sessionStore";
 
@@ -43,12 +44,15 @@ export async function signIn(secureStore, { email, password }) {
 }
 
 export async function signOut(secureStore) {
-  Promise.allSettled([revokeAccessToken()]);
+  const { token } = useSessionStore.getState();
+  clearDestination();
   setApiCredentials(null);
   useSessionStore.setState({ token: null, user: null });
   await Promise.all([
+    token && queueTokenRevocation(secureStore, token),
     secureStore.removeItem(TOKEN_KEY),
     removePersistedQueries(),
     clearAccountStores(),
   ]);
+  revokeQueuedTokens(secureStore);
 }

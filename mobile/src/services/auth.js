@@ -32,8 +32,3 @@ export function requestAccessToken({ email, password }) {
 export function fetchAccount({ signal } = {}) {
   return api.get("/account", { signal });
 }
-
-/** Ends the current token and its device token. */
-export function revokeAccessToken() {
-  return api.post("/auth/sign-out");
-}

@@ -34,7 +34,7 @@ export default {
   states: {
     loading: "Loading",
     offline: "Offline",
-    offlineDetail: "Showing what was last loaded",
+    offlineDetail: "Waiting for a connection",
     noConnectionTitle: "No connection",
     noConnectionMessage: "This loads by itself once you are connected again.",
     notFoundTitle: "Nothing here",

@@ -34,7 +34,7 @@ export default {
   states: {
     loading: "Laden",
     offline: "Offline",
-    offlineDetail: "Je ziet wat het laatst is geladen",
+    offlineDetail: "Wachten op verbinding",
     noConnectionTitle: "Geen verbinding",
     noConnectionMessage: "Dit laadt vanzelf zodra je weer verbinding hebt.",
     notFoundTitle: "Niets gevonden",
@@ -74,7 +74,7 @@ export default {
   },
   welcome: {
     languageName: "Nederlands",
-    tagline: "Waarneemdiensten, rechtstreeks van de praktijk.",
+    tagline: "Waarneemdiensten, direct van de praktijk.",
     alertsTitle: "Hoor als eerste van een dienst",
     alertsText: "Een melding zodra er een bij je wensen past",
     directTitle: "Zonder bureau ertussen",
@@ -84,7 +84,7 @@ export default {
   },
   signIn: {
     title: "Inloggen",
-    subtitle: "Met hetzelfde account als op de website van Aflos.",
+    subtitle: "Met hetzelfde account als op de website.",
     email: "E-mailadres",
     password: "Wachtwoord",
     forgotPassword: "Wachtwoord vergeten?",

@@ -13,6 +13,12 @@ import { openSignInFlow } from "@/services/accountPages";
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+
+  async function createAccount() {
+    const { type } = await openSignInFlow("/sign-up");
+    if (type === "success") navigation.navigate("SignIn");
+  }
+
   return (
     <Screen background="header">
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top }}>
@@ -44,7 +50,7 @@ export function WelcomeScreen({ navigation }) {
             <Button
               variant="secondary"
               label={t("welcome.createAccount")}
-              onPress={() => openSignInFlow("/sign-up")}
+              onPress={createAccount}
             />
           </View>
         </View>

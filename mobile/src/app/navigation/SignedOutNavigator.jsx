@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { addEventListener as addLinkListener } from "expo-linking";
 import { useEffect } from "react";
+import { Linking } from "react-native";
 import { useAccount } from "@/hooks/useAccount";
 import { APP_LINK_PREFIX, SIGNED_OUT_LINKS } from "@/services/links";
 import { rememberLink } from "@/services/navigation";
@@ -18,7 +18,7 @@ export function SignedOutNavigator() {
   const hasSessionExpired = useAccount() !== null;
 
   useEffect(() => {
-    const subscription = addLinkListener("url", ({ url }) => rememberLink(url));
+    const subscription = Linking.addEventListener("url", ({ url }) => rememberLink(url));
     return () => subscription.remove();
   }, []);
 

@@ -1,0 +1,1 @@
+export const notificationRoutes = [{ route: "PUT /device-token", handle() {} }];
