@@ -16,7 +16,8 @@ const colorNames = Object.keys(COLORS.light).map(toKebabCase);
 module.exports = {
   content: [path.join(__dirname, "src/**/*.{js,jsx}")],
   presets: [require("nativewind/preset")],
-  darkMode: "media",
+  // No class uses dark:, as the variables below follow the system. "media" throws in Metro's web mode.
+  darkMode: "class",
   // Each Figtree weight is a font family of its own, so font-bold selects a family.
   corePlugins: { fontWeight: false },
   theme: {

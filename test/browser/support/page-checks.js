@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
 // Chromium itself logs every refused or unreachable request, including those that the app handles.
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_LOG = /^(Failed to load resource|WebSocket (connection to|is already in CLOSING))/;
 const BLOCKING_IMPACTS = ["serious", "critical"];
 
 /** Appends uncaught errors and console errors, which include missing translations, to `errors`. */

@@ -18,6 +18,14 @@ async function createSignedInState(server, user) {
   return { cookies: [], origins: [{ origin: server.url, localStorage }] };
 }
 
+// Playwright's fake Date ignores new.target, which would turn a TZDate into a plain Date.
+function allowDateSubclasses() {
+  window.Date = new Proxy(Date, {
+    construct: (FakeDate, args, { prototype }) =>
+      Object.setPrototypeOf(new FakeDate(...args), prototype),
+  });
+}
+
 /** Returns a blank page with storage of its own, on the server's clock, signed in if `user` is given. */
 export async function createWindow({ browser, server, user, contextOptions }) {
   const context = await browser.newContext({
@@ -27,6 +35,7 @@ export async function createWindow({ browser, server, user, contextOptions }) {
     ...contextOptions,
   });
   await context.clock.install({ time: server.clock.now() });
+  await context.addInitScript(allowDateSubclasses);
   const page = await context.newPage();
   await interceptWebSockets(page);
   return page;
