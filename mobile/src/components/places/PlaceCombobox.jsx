@@ -10,11 +10,12 @@ import { useActiveOption } from "@/hooks/useActiveOption";
 import { getOptionId, PlaceOptionList } from "./PlaceOptionList";
 
 function toSuggestionOption(place, onSelectPlace) {
+  const isProvinceInText = place.text.endsWith(`(${place.province})`);
   return {
     key: place.text,
     icon: MapPinIcon,
     title: place.text,
-    detail: [place.postcode, place.province].filter(Boolean).join(" · "),
+    detail: [place.postcode, !isProvinceInText && place.province].filter(Boolean).join(" · "),
     isApproximate: place.approximate,
     onSelect: () => onSelectPlace(place),
   };

@@ -7,6 +7,8 @@ import { NearbyTownField } from "./NearbyTownField";
 import { PlaceCombobox } from "./PlaceCombobox";
 import { SuggestionStatus } from "./SuggestionStatus";
 
+const ENDS_IN_TOWN = /[\d,][^\d,]{5,}$/;
+
 function buildRecentSection(field, recentPlaces, t) {
   const typedText = field.text.trim().toLowerCase();
   const options = recentPlaces
@@ -73,7 +75,9 @@ export function PlaceField({ value, onChange, recentPlaces = [], isInitiallyOpen
         {isOpen && !field.locationError && recentSection.options.length === 0 && (
           <SuggestionStatus
             suggestions={field.suggestions}
-            emptyMessage={t("placeField.nothingFound")}
+            emptyMessage={t(
+              ENDS_IN_TOWN.test(field.text) ? "placeField.unknownPlace" : "placeField.missingTown",
+            )}
           />
         )}
       </PlaceCombobox>
