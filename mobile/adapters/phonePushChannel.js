@@ -80,7 +80,7 @@ export function createPhonePushChannel() {
       return () => subscription.remove();
     },
 
-    openSettings: () => Linking.openSettings(),
+    openSettings: async () => Linking.openSettings(),
 
     async unregister() {
       await Notifications.dismissAllNotificationsAsync();

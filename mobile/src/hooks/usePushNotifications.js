@@ -30,8 +30,10 @@ function useDeviceRegistration(pushChannel, permission) {
 
   useEffect(() => {
     if (!registered) return undefined;
-    // Reading the token also reports it as a change.
-    return pushChannel.onTokenChange(({ token }) => token !== registered.token && refetch());
+    // Reading the token also reports it as a change, which must not restart the registration.
+    return pushChannel.onTokenChange(({ token }) => {
+      if (token !== registered.token) refetch({ cancelRefetch: false });
+    });
   }, [pushChannel, registered, refetch]);
 }
 

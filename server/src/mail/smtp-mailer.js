@@ -4,6 +4,7 @@ import { createTransport } from "nodemailer";
 const BULK_CONNECTION_COUNT = 20;
 export const PRIORITY_CONNECTION_COUNT = 5;
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
+const BASE64_LINE = /.{1,76}/g;
 
 function createPool({ smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS }, maxConnections) {
   const pool = createTransport(
@@ -20,6 +21,7 @@ function createPool({ smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS }, maxCo
     },
     { from: mailFrom, headers: { "Auto-Submitted": "auto-generated" } },
   );
+  // A connection error does not tell whether any content went out, but the content stream does.
   pool.use("stream", ({ message, data }, done) => {
     message.processFunc((contentStream) => {
       data.onContentStream(contentStream);
@@ -28,6 +30,17 @@ function createPool({ smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS }, maxCo
     done();
   });
   return pool;
+}
+
+// nodemailer's streaming encoders take over a third of a mail's CPU time.
+function encodeBodyPart(contentType, content) {
+  const lines = [
+    `Content-Type: ${contentType}; charset=utf-8`,
+    "Content-Transfer-Encoding: base64",
+    "",
+    ...Buffer.from(content).toString("base64").match(BASE64_LINE),
+  ];
+  return { raw: lines.join("\r\n") };
 }
 
 function classifyFailure({ responseCode, command }, hasSentContent) {
@@ -47,11 +60,17 @@ export function createSmtpMailer({ logger, ...options }) {
      * Never rejects. Resolves with the outcome: "sent"; "deferred" (not sent, worth a retry);
      * "refused" (not sent, permanently); or "unknown" (the server may have accepted it).
      */
-    async send(message, { isBulk = false, signal } = {}) {
+    async send({ text, html, ...fields }, { isBulk = false, signal } = {}) {
       let contentStream;
-      const onContentStream = (stream) => (contentStream = stream);
+      const message = {
+        ...fields,
+        text: encodeBodyPart("text/plain", text.replace(/\r?\n/g, "\r\n")),
+        html: encodeBodyPart("text/html", html),
+        signal,
+        onContentStream: (stream) => (contentStream = stream),
+      };
       try {
-        await (isBulk ? bulkPool : priorityPool).sendMail({ ...message, signal, onContentStream });
+        await (isBulk ? bulkPool : priorityPool).sendMail(message);
         return "sent";
       } catch (error) {
         const outcome = classifyFailure(error, contentStream?.readableDidRead);

@@ -17,7 +17,12 @@ async function sendOneMail(
   { logger = createLogger({ level: "silent" }), timeoutMs } = {},
 ) {
   const mailer = createSmtpMailer({ smtpUrl, mailFrom: "aflos@example.test", logger, timeoutMs });
-  const outcome = await mailer.send({ to: ADDRESS, subject: "Night shift", text: "Amersfoort" });
+  const outcome = await mailer.send({
+    to: ADDRESS,
+    subject: "Night shift",
+    text: "Zeist",
+    html: "<p>Zeist",
+  });
   mailer.close();
   return outcome;
 }
