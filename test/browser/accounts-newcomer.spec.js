@@ -10,6 +10,7 @@ const FIRST_PASSWORD = "green bicycle morning";
 
 // The production entry point in a process of its own, without stand-ins.
 test.use({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the object pattern.
   server: async ({}, provide) => {
     const [database, inbox] = [await createTemporaryDatabase(), await startMailInbox()];
     const { url, stop } = await startServerProcess({
@@ -22,6 +23,13 @@ test.use({
   },
 });
 
+/** In a browser, expo-web-browser opens the web platform in a new window. */
+async function openWebPlatform(control) {
+  const [popup] = await Promise.all([control.page().waitForEvent("popup"), control.click()]);
+  await control.page().close();
+  return popup;
+}
+
 async function enterMailedCode(page, inbox) {
   await expect(page.getByRole("heading", { name: "Check your e-mail" })).toBeVisible();
   await page.getByLabel("Code").fill(readMailedCode(inbox, email));
@@ -32,10 +40,10 @@ test("a newcomer creates an account, signs in, resets the password and deletes t
   server,
   openApp,
 }) => {
-  const page = await openApp(null, "welcome");
+  let page = await openApp(null, "welcome");
 
   await test.step("create and confirm the account", async () => {
-    await page.getByRole("button", { name: "Create an account" }).click();
+    page = await openWebPlatform(page.getByRole("button", { name: "Create an account" }));
     await page.getByLabel("Name", { exact: true }).fill("Noor de Wit");
     await page.getByLabel("E-mail address").fill(email);
     await page.getByLabel("Password", { exact: true }).fill(FIRST_PASSWORD);
@@ -56,7 +64,7 @@ test("a newcomer creates an account, signs in, resets the password and deletes t
     await page.getByRole("tab", { name: "Profile" }).click();
     await page.getByRole("button", { name: "Sign out" }).click();
     await page.getByRole("button", { name: "Sign in with e-mail" }).click();
-    await page.getByText("Forgot your password?").click();
+    page = await openWebPlatform(page.getByText("Forgot your password?"));
     await expect(page.getByRole("heading", { name: "Reset your password" })).toBeVisible();
     await page.getByLabel("E-mail address").fill(email);
     await page.getByRole("button", { name: "Send code" }).click();

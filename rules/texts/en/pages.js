@@ -1,10 +1,8 @@
 export default {
   landingPage: {
     title: "Locum shifts",
-    tagline: "Locum shifts, straight from the practice.",
-    alerts: { title: "Hear of a shift first", text: "An alert as soon as one fits your wishes" },
-    contact: { title: "No agency in between", text: "Respond and talk to the client yourself" },
-    posting: { title: "Fill your rota", text: "Post a shift and reach the locums it suits" },
+    postingTitle: "Fill your rota",
+    postingText: "Post a shift and reach the locums it suits",
     openApp: "Open Aflos",
   },
   errorPage: {

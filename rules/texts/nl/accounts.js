@@ -23,7 +23,7 @@ export default {
     findingWork: "Werk vinden",
     account: "Account",
     wishes: "Mijn wensen",
-    allTypes: "Alle soorten",
+    allTypes: "Alles",
     typeCount_one: "{{count}} soort",
     typeCount_other: "{{count}} soorten",
     home: "Thuislocatie",

@@ -1,19 +1,8 @@
 export default {
   landingPage: {
     title: "Waarneemdiensten",
-    tagline: "Waarneemdiensten, rechtstreeks van de praktijk.",
-    alerts: {
-      title: "Hoor als eerste van een dienst",
-      text: "Een melding zodra er een bij je wensen past",
-    },
-    contact: {
-      title: "Geen bureau ertussen",
-      text: "Reageer en overleg zelf met de opdrachtgever",
-    },
-    posting: {
-      title: "Krijg je rooster rond",
-      text: "Plaats een dienst en bereik passende waarnemers",
-    },
+    postingTitle: "Krijg je rooster rond",
+    postingText: "Plaats een dienst en bereik passende waarnemers",
     openApp: "Open Aflos",
   },
   errorPage: {

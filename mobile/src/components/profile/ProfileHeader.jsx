@@ -27,12 +27,10 @@ export function ProfileHeader({ account, activeRole }) {
         </View>
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
-            <Text role="heading" variant="title" numberOfLines={3}>
+            <Text role="heading" variant="title">
               {account.displayName}
             </Text>
-            <Text variant="secondary" numberOfLines={3}>
-              {describeAccount(account, activeRole, t)}
-            </Text>
+            <Text variant="secondary">{describeAccount(account, activeRole, t)}</Text>
           </View>
           <IconButton
             variant="primary"
