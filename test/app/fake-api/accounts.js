@@ -1,3 +1,4 @@
+import { dataExportSchema, deletionPreviewSchema } from "@aflos/rules/schemas/account-data";
 import { accessTokenSchema, accountSchema } from "@aflos/rules/schemas/accounts";
 import { getAccessToken, PASSWORD, Refusal } from "./records.js";
 
@@ -19,5 +20,24 @@ export const accountRoutes = [
     route: "PATCH /account",
     response: accountSchema,
     handle: ({ user, body }) => Object.assign(user, body),
+  },
+  {
+    route: "GET /account/export",
+    response: dataExportSchema.pick({ exportedAt: true, account: true }),
+    handle: ({ user }) => ({ exportedAt: new Date().toISOString(), account: user }),
+  },
+  {
+    route: "GET /account/deletion-preview",
+    response: deletionPreviewSchema,
+    handle: () => ({ bookings: [], bookingCount: 0, activePostingCount: 0 }),
+  },
+  {
+    route: "DELETE /account",
+    handle({ state, user, body }) {
+      if (body.password !== PASSWORD) {
+        throw new Refusal(400, "invalid_input", { password: "This is not your password." });
+      }
+      state.accounts = state.accounts.filter((account) => account !== user);
+    },
   },
 ];
