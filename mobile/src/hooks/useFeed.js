@@ -1,6 +1,7 @@
 import { pickWishes } from "@aflos/rules/search-filters";
+import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { fetchCounts } from "@/services/search";
 import { useAccount } from "./useAccount";
 import { useFeedVisit } from "./useFeedVisit";
@@ -19,6 +20,12 @@ function useWishes() {
 export function useFeedIdentity() {
   const { homeLat, homeLng } = useAccount();
   return JSON.stringify([useWishes(), homeLat, homeLng]);
+}
+
+function useTabPress(listener) {
+  const navigation = useNavigation();
+  const handleTabPress = useEffectEvent(listener);
+  useEffect(() => navigation.addListener("tabPress", () => handleTabPress()), [navigation]);
 }
 
 export function useFeed() {
@@ -45,6 +52,8 @@ export function useFeed() {
     showLatest();
     return result;
   }
+
+  useTabPress(() => (isScrolled ? query.refetch() : refetchAndShow()));
 
   return {
     query: { ...query, items, refetch: refetchAndShow },

@@ -1,7 +1,7 @@
 export default {
   vacancyCard: {
     positionsLeft: "{{positionCount}} left",
-    unlisted: "Unavailable",
+    unavailable: "Unavailable",
     new: "New",
     responded: "Responded",
     started: "Already started",
@@ -68,6 +68,7 @@ export default {
     tomorrow: "Tomorrow",
     emptyTitle: "No vacancies found",
     emptyMessage: "Nothing fits all of these filters right now.",
+    addFilters: "Add filters",
     editFilters: "Edit filters",
   },
   sortOrders: {

@@ -1,7 +1,7 @@
 export default {
   vacancyCard: {
     positionsLeft: "{{positionCount}} vrij",
-    unlisted: "Vervallen",
+    unavailable: "Vervallen",
     new: "Nieuw",
     responded: "Gereageerd",
     started: "Al begonnen",
@@ -68,6 +68,7 @@ export default {
     tomorrow: "Morgen",
     emptyTitle: "Geen vacatures gevonden",
     emptyMessage: "Op dit moment past niets bij al deze filters.",
+    addFilters: "Filters toevoegen",
     editFilters: "Filters aanpassen",
   },
   sortOrders: {

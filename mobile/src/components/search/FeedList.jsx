@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorState } from "@/components/ui/ErrorState";
 import { ArrowUpIcon, InboxIcon } from "@/components/ui/icons";
 import { QueryList } from "@/components/ui/QueryList";
 import { changeSearchFilters } from "@/contexts/searchStore";
@@ -13,7 +14,7 @@ import { HomeBanner } from "./HomeBanner";
 import { LinkedVacancyCard } from "./LinkedVacancyCard";
 import { SuggestionList } from "./Suggestions";
 
-function EmptyFeed({ wishes, onEditWishes }) {
+function EmptyFeed({ query, wishes, onEditWishes }) {
   const { t } = useTranslation();
 
   // A suggestion opens a search, because changing the wishes would also change the alerts.
@@ -22,6 +23,8 @@ function EmptyFeed({ wishes, onEditWishes }) {
     openScreen("SearchResults");
   }
 
+  // An empty cached copy says nothing about a load that has failed since.
+  if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return (
     <EmptyState
       icon={InboxIcon}
@@ -54,7 +57,7 @@ export function FeedList({ feed, onEditWishes }) {
           <LinkedVacancyCard vacancy={item} isNew={feed.isNew(item)} isUnlisted={item.isUnlisted} />
         )}
         header={<HomeBanner />}
-        empty={<EmptyFeed wishes={feed.wishes} onEditWishes={onEditWishes} />}
+        empty={<EmptyFeed query={feed.query} wishes={feed.wishes} onEditWishes={onEditWishes} />}
         onScroll={feed.trackScroll}
       />
       <View aria-live="polite" className="absolute bottom-4 self-center">

@@ -1,5 +1,5 @@
 import { getTownName } from "@aflos/rules/text";
-import { countPositionsLeft } from "@aflos/rules/vacancy-status";
+import { countPositionsLeft, isOpen } from "@aflos/rules/vacancy-status";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Card } from "@/components/ui/Card";
@@ -8,6 +8,7 @@ import { BanIcon, CalendarIcon, MapPinIcon, UsersRoundIcon } from "@/components/
 import { ShiftTypeIcon } from "@/components/ui/ShiftTypeIcon";
 import { Text } from "@/components/ui/Text";
 import { useFormats } from "@/hooks/useFormats";
+import { useNow } from "@/hooks/useNow";
 import { VacancyPills } from "./VacancyPills";
 
 function TitleAndPay({ vacancy }) {
@@ -70,13 +71,15 @@ function Location({ vacancy }) {
 
 function Availability({ vacancy, isUnlisted }) {
   const { t } = useTranslation();
-  const color = isUnlisted ? "error" : "muted";
+  const now = useNow();
+  const isUnavailable = isUnlisted || !isOpen(vacancy, now);
+  const color = isUnavailable ? "error" : "muted";
   return (
     <View className="flex-row items-center gap-2">
-      <Icon icon={isUnlisted ? BanIcon : UsersRoundIcon} size={16} color={color} />
+      <Icon icon={isUnavailable ? BanIcon : UsersRoundIcon} size={16} color={color} />
       <Text variant="secondary" color={color}>
-        {isUnlisted
-          ? t("vacancyCard.unlisted")
+        {isUnavailable
+          ? t("vacancyCard.unavailable")
           : t("vacancyCard.positionsLeft", { positionCount: countPositionsLeft(vacancy) })}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import { hasStarted } from "@aflos/rules/time";
+import { hasEnded, hasStarted } from "@aflos/rules/time";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckIcon, ClockIcon, TriangleAlertIcon } from "@/components/ui/icons";
@@ -8,10 +8,11 @@ import { useNow } from "@/hooks/useNow";
 export function VacancyPills({ vacancy, isNew }) {
   const { t } = useTranslation();
   const now = useNow();
+  const isInProgress = hasStarted(vacancy, now) && !hasEnded(vacancy, now);
   const pills = [
     isNew && !vacancy.responded && { name: "new", tint: "amber" },
     vacancy.responded && { name: "responded", tint: "green", icon: CheckIcon },
-    hasStarted(vacancy, now) && { name: "started", tint: "grey", icon: ClockIcon },
+    isInProgress && { name: "started", tint: "grey", icon: ClockIcon },
     vacancy.overlapsBooking && { name: "overlap", tint: "red", icon: TriangleAlertIcon },
   ].filter(Boolean);
 
