@@ -1,11 +1,11 @@
-import { getApps } from "@react-native-firebase/app";
-import { getCrashlytics, recordError, setUserId } from "@react-native-firebase/crashlytics";
+import Constants from "expo-constants";
 import { logCrashReporter } from "./logCrashReporter";
 
 export function createPhoneCrashReporter() {
-  // A build without Google's service files has no Firebase app.
-  if (getApps().length === 0) return logCrashReporter;
+  if (!Constants.expoConfig.extra.hasFirebase) return logCrashReporter;
 
+  // Not a static import: loading it throws in a build that has not linked Firebase.
+  const { getCrashlytics, recordError, setUserId } = require("@react-native-firebase/crashlytics");
   // This call installs the handlers for uncaught errors.
   const crashlytics = getCrashlytics();
   return {

@@ -1,10 +1,14 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { PASSWORD } from "../fake-api/records.js";
 
 export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  // fireEventAsync would await the handler's promise, which may wait for a dialog or a timer.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export function findTab(name, options) {
