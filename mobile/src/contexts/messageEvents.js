@@ -9,7 +9,7 @@ function isSignedInUser(userId) {
 }
 
 /** Counts are fetched instead of adjusted, so that a lost or repeated event cannot skew them. */
-export function refreshUnreadCounts(queryClient) {
+function refreshUnreadCounts(queryClient) {
   refreshQueries(queryClient, CONVERSATION_KEYS.inbox);
   refreshQueries(queryClient, BADGES_KEY);
 }
@@ -22,7 +22,14 @@ export async function receiveMessage(queryClient, message) {
   removeFromOutbox(message);
 }
 
+export function receiveOwnReadMark(queryClient, { conversationId, seq }) {
+  queryClient.setQueryData(CONVERSATION_KEYS.getDetail(conversationId), (conversation) =>
+    conversation?.readSeq < seq ? { ...conversation, readSeq: seq } : undefined,
+  );
+  refreshUnreadCounts(queryClient);
+}
+
 export function receiveReadMark(queryClient, mark) {
-  if (isSignedInUser(mark.readerId)) refreshUnreadCounts(queryClient);
+  if (isSignedInUser(mark.readerId)) receiveOwnReadMark(queryClient, mark);
   else applyReadMark(queryClient, mark);
 }

@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { refreshUnreadCounts } from "@/contexts/messageEvents";
+import { receiveOwnReadMark } from "@/contexts/messageEvents";
 import { api } from "@/services/api";
-import { CONVERSATION_KEYS } from "@/services/messageKeys";
 import { useIsOnline } from "./useIsOnline";
 import { useIsScreenVisible } from "./useVisibility";
 
@@ -21,13 +20,7 @@ export function useReadMarks({ id, readSeq }, isEnabled) {
     scope: { id: `read-${id}` },
     mutationFn: (seq) => api.post(`/conversations/${id}/read`, { seq }),
     retry: (failureCount, error) => error.status >= 500 && failureCount < MAX_RETRY_COUNT,
-    onSuccess(readState) {
-      queryClient.setQueryData(
-        CONVERSATION_KEYS.getDetail(id),
-        (cached) => cached && { ...cached, ...readState },
-      );
-      refreshUnreadCounts(queryClient);
-    },
+    onSuccess: (readState) => receiveOwnReadMark(queryClient, { conversationId: id, seq: readState.readSeq }),
   });
 
   const shouldMark = isEnabled && isVisible && isOnline && viewedSeq > readSeq;
