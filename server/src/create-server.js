@@ -22,8 +22,10 @@ export function createServer(services, appOptions) {
     /** Resolves with the bound port. */
     async start() {
       await context.live.start(httpServer);
-      await jobs.start();
-      return listenOnPort(httpServer, services.settings);
+      await jobs.startRunner();
+      const port = await listenOnPort(httpServer, services.settings);
+      jobs.startSenders();
+      return port;
     },
 
     async stop() {

@@ -78,14 +78,15 @@ export default {
       alertLink: "Edit wishes",
       notice: "You get this because e-mail notifications are on in Aflos.",
       noticeLink: "Notification settings",
-      alwaysMailed: "We always e-mail you when a booking ends, also with notifications off.",
+      alwaysMailed:
+        "We always e-mail you when a booking is cancelled, even with notifications off.",
       unsubscribe: "Unsubscribe",
     },
   },
   unsubscribe: {
     title: "Turn off e-mail?",
     explanation: "You will no longer get e-mail about matching shifts, responses or messages.",
-    exception: "We will still e-mail you when one of your bookings ends.",
+    exception: "We will still e-mail you when one of your bookings is cancelled.",
     submit: "Turn off e-mail",
     doneTitle: "E-mail is off",
     doneExplanation: "You can turn it on again at any time in your notification settings.",

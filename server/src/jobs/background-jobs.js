@@ -8,11 +8,13 @@ export function createBackgroundJobs(context) {
   let runner;
 
   return {
+    /** Call this last: a start that fails afterwards loses the alerts that were claimed. */
+    startSenders: senders.start,
     wakeSenders: senders.wake,
 
-    async start() {
-      await runSweep(context);
-      await senders.start();
+    async startRunner() {
+      // A job, so that a slow sweep does not delay the start.
+      await context.db.execute("SELECT graphile_worker.add_job('sweep', max_attempts => 1)");
       runner = await startJobRunner(context, {
         taskList: { [WAKE_TASK_NAME]: senders.wake, sweep: () => runSweep(context) },
         crontab: "* * * * * sweep ?max=1",

@@ -45,4 +45,5 @@ export async function queueAlertRun(transaction, vacancyIds) {
 export async function removeUserNotifications(transaction, userId) {
   await transaction.execute("DELETE FROM message_notices WHERE user_id = $1", [userId]);
   await transaction.execute("DELETE FROM deliveries WHERE user_id = $1", [userId]);
+  await transaction.execute("DELETE FROM alert_log WHERE user_id = $1", [userId]);
 }

@@ -61,9 +61,10 @@ export function createSenders(context) {
     ]),
   );
   let pollTimer;
-  let isStopped = false;
+  let isRunning = false;
 
   async function wake() {
+    if (!isRunning) return;
     try {
       for (const name of await listDueQueues(db, clock.now())) consumers.get(name).wake();
     } catch (error) {
@@ -73,16 +74,20 @@ export function createSenders(context) {
 
   async function pollQueues() {
     await wake();
-    if (!isStopped) pollTimer = setTimeout(pollQueues, POLL_INTERVAL_MS);
+    if (isRunning) pollTimer = setTimeout(pollQueues, POLL_INTERVAL_MS);
   }
 
   return {
     wake,
-    start: pollQueues,
+
+    start() {
+      isRunning = true;
+      pollQueues();
+    },
 
     /** Claims nothing more, and aborts the sends that outlast DRAIN_TIMEOUT_MS. */
     async stop() {
-      isStopped = true;
+      isRunning = false;
       clearTimeout(pollTimer);
       const drainTimer = setTimeout(() => abortController.abort(), DRAIN_TIMEOUT_MS);
       await Promise.all([...consumers.values()].map((consumer) => consumer.stop()));
