@@ -129,7 +129,7 @@ test("a booked locum sees the booking, deletes the account and becomes Deleted u
   await expect(locumPage.getByText("Your account has been deleted")).toBeVisible();
 
   const clientPage = await openApp(client, "messages");
-  await clientPage.getByText("Deleted user").click();
+  await clientPage.getByRole("button", { name: "Deleted user" }).click();
   await expect(clientPage.getByRole("heading", { name: "Deleted user" })).toBeVisible();
   await expect(getVisibleText(clientPage, "Is there parking?")).toBeVisible();
 });
