@@ -1,9 +1,9 @@
 // Display formats shared by the app, mail and calendar. Times are always Dutch time.
-import { TZDate } from "@date-fns/tz";
+import { UTCDateMini } from "@date-fns/utc/date/mini";
 import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
 import { nl } from "date-fns/locale/nl";
-import { countCalendarDays, DUTCH_TIME_ZONE, getDutchDayStart, toDutchDate } from "./time.js";
+import { countCalendarDays, getDutchDayStart, toDutchDate, toDutchWallTime } from "./time.js";
 
 function createNumberFormats(localeTag) {
   return {
@@ -36,7 +36,7 @@ export function formatEuros(euros, language) {
 
 /** Formats `instant` with a date-fns `pattern`, without the period of Dutch abbreviations. */
 export function formatInstant(instant, pattern, language) {
-  const dutchTime = new TZDate(new Date(instant).getTime(), DUTCH_TIME_ZONE);
+  const dutchTime = new UTCDateMini(`${toDutchWallTime(instant)}:00Z`);
   return format(dutchTime, pattern, { locale: getDateLocale(language) }).replace(".", "");
 }
 

@@ -5,8 +5,17 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "./limits.js";
 
 export const DUTCH_TIME_ZONE = "Europe/Amsterdam";
 
+const MAX_CACHED_OFFSETS = 20_000;
+const offsetMsByHour = new Map();
+
+// Cached, because a phone's Intl polyfill is slow. The offset changes only on the hour.
 function getDutchOffsetMs(timestamp) {
-  return tzOffset(DUTCH_TIME_ZONE, new Date(timestamp)) * MINUTE_MS;
+  const hour = Math.floor(timestamp / HOUR_MS);
+  if (!offsetMsByHour.has(hour)) {
+    if (offsetMsByHour.size >= MAX_CACHED_OFFSETS) offsetMsByHour.clear();
+    offsetMsByHour.set(hour, tzOffset(DUTCH_TIME_ZONE, new Date(timestamp)) * MINUTE_MS);
+  }
+  return offsetMsByHour.get(hour);
 }
 
 export function toDutchWallTime(instant) {
