@@ -27,6 +27,8 @@ module.exports = {
       ...Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
     },
     extend: {
+      // On phones NativeWind would make border-hairline set a width on all sides as well.
+      borderWidth: { hairline: undefined },
       fontFamily: {
         normal: "Figtree_400Regular",
         semibold: "Figtree_600SemiBold",

@@ -1,23 +1,30 @@
 import { setApiCredentials } from "@/services/api";
 import { fetchAccount, requestAccessToken } from "@/services/auth";
-import { clearDestination, rememberCurrentScreens } from "@/services/navigation";
+import {
+  clearDestination,
+  getDestinationRole,
+  rememberCurrentScreens,
+} from "@/services/navigation";
 import { removePersistedQueries } from "@/services/queryPersistence";
 import { queueTokenRevocation, revokeQueuedTokens } from "@/services/tokenRevocation";
 import { clearAccountStores, loadAccountStores } from "./accountStores";
-import { setLanguage, setUser, useSessionStore } from "./sessionStore";
+import { setActiveRole, setLanguage, setUser, useSessionStore } from "./sessionStore";
 
 const TOKEN_KEY = "aflos.token";
 
 async function startSession(secureStore, token) {
   await loadAccountStores();
+  // Before the tabs mount, so that the right role's first tab lies under a linked screen.
+  setActiveRole(getDestinationRole(useSessionStore.getState().user.id));
   setApiCredentials({ token, onUnauthorized: () => expireSession(secureStore) });
   useSessionStore.setState({ token });
 }
 
 async function expireSession(secureStore) {
-  rememberCurrentScreens(useSessionStore.getState().user.id);
+  const { id, email } = useSessionStore.getState().user;
+  rememberCurrentScreens(id);
   setApiCredentials(null);
-  useSessionStore.setState({ token: null });
+  useSessionStore.setState({ token: null, user: { id, email, isExpired: true } });
   await Promise.all([secureStore.removeItem(TOKEN_KEY), removePersistedQueries()]);
 }
 
@@ -27,7 +34,7 @@ export async function restoreSession(secureStore) {
   const { user, language } = useSessionStore.getState();
   if (language) setLanguage(language);
   // The iOS keychain outlives an uninstall and AsyncStorage does not, so this clears a first run.
-  if (!user) return secureStore.removeItem(TOKEN_KEY);
+  if (!user || user.isExpired) return secureStore.removeItem(TOKEN_KEY);
 
   const token = await secureStore.getItem(TOKEN_KEY);
   if (token) await startSession(secureStore, token);

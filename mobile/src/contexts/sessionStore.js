@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { translator } from "@/services/translator";
 
-/** After a 401, `token` is null and `user` remains, so that the same account is recognised. */
+/** After a 401, `token` is null and `user` keeps its id and email, to recognise the same account. */
 export const useSessionStore = create(
   persist(() => ({ token: null, user: null, activeRole: null, language: null }), {
     name: "aflos.session",

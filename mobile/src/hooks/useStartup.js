@@ -20,13 +20,13 @@ export function useStartup({ secureStore, crashReporter }) {
   }, [secureStore]);
 
   useEffect(() => {
-    const steps = [
-      loadFonts(FONT_FILES),
-      restoreSession(secureStore),
-      Linking.getInitialURL().then(rememberLink),
-    ];
-    // The app is usable after any of these fails: in the system font, or from Sign-in.
-    Promise.all(steps.map((step) => step.catch(crashReporter.recordError))).then(() =>
+    // The app is usable after any step fails: in the system font, or from Sign-in.
+    const { recordError } = crashReporter;
+    async function loadSession() {
+      await Linking.getInitialURL().then(rememberLink).catch(recordError);
+      await restoreSession(secureStore).catch(recordError);
+    }
+    Promise.all([loadFonts(FONT_FILES).catch(recordError), loadSession()]).then(() =>
       setIsReady(true),
     );
   }, [secureStore, crashReporter]);

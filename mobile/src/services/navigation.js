@@ -1,6 +1,6 @@
-import { createNavigationContainerRef } from "@react-navigation/native";
+import { createNavigationContainerRef, findFocusedRoute } from "@react-navigation/native";
 import { parseLink, SIGNED_IN_LINKS } from "./links";
-import { TAB_ROUTES } from "./routes";
+import { getRouteRole, TAB_ROUTES } from "./routes";
 
 /** The signed-in navigator; not ready while signed out or starting. */
 export const navigationRef = createNavigationContainerRef();
@@ -11,6 +11,11 @@ let destination = null;
 export function getDestination(userId) {
   const isForAnotherUser = destination?.userId && destination.userId !== userId;
   return isForAnotherUser ? undefined : destination?.state;
+}
+
+export function getDestinationRole(userId) {
+  const state = getDestination(userId);
+  return state && getRouteRole(findFocusedRoute(state).name);
 }
 
 export function clearDestination() {

@@ -7,3 +7,17 @@ input::placeholder,
 textarea::placeholder {
   color: var(--color-muted);
 }
+
+/* Shown while the browser loads the script. */
+body {
+  background-color: var(--color-canvas);
+}
+
+/*
+ * In the browser, the navigators hide a covered screen with display: none. Its list would measure
+ * every row as 0 px and lose its scroll position, so the screen keeps its layout instead.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -17,25 +17,27 @@ export const test = baseTest.extend({
     await server.stop();
   },
 
+  /** The console errors so far. A test that expects some removes them. */
+  consoleErrors: ({}, provide) => provide([]),
+
   /**
    * `openApp(user, link, contextOptions)` opens a new window and resolves with its page. `user` may
    * be null. `link` is a screen's ("feed"), or with a leading slash a page's ("/sign-up").
    * The test fails on a console error, or on an axe finding in a window's final state.
    */
-  openApp: async ({ browser, server }, provide, testInfo) => {
+  openApp: async ({ browser, server, consoleErrors }, provide, testInfo) => {
     const pages = [];
-    const errors = [];
     await provide(async (user, link = "./", contextOptions = {}) => {
       const page = await createWindow({ browser, server, user, contextOptions });
       pages.push(page);
-      collectErrors(page.context(), errors);
+      collectErrors(page.context(), consoleErrors);
       await page.goto(link);
       return page;
     });
 
     const openPages = pages.filter((page) => !page.isClosed());
     try {
-      expect(errors, "console errors").toEqual([]);
+      expect(consoleErrors, "console errors").toEqual([]);
       if (testInfo.status === "passed") await Promise.all(openPages.map(expectAccessible));
     } finally {
       await Promise.all(openPages.map(closeWindow));

@@ -8,7 +8,7 @@ const CONTEXT_DEFAULTS = {
   reducedMotion: "reduce",
 };
 
-async function createSignedInState(server, user) {
+export async function createSignedInState(server, user) {
   const account = await user.api.get("/account");
   const state = { user: account, activeRole: account.roles[0], language: account.language };
   const localStorage = [
@@ -18,7 +18,7 @@ async function createSignedInState(server, user) {
   return { cookies: [], origins: [{ origin: server.url, localStorage }] };
 }
 
-// Playwright's fake Date ignores new.target, which would turn a TZDate into a plain Date.
+// Playwright's fake Date ignores new.target, which would turn a UTCDateMini into a plain Date.
 function allowDateSubclasses() {
   window.Date = new Proxy(Date, {
     construct: (FakeDate, args, { prototype }) =>

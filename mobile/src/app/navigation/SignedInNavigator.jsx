@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useIsRestoring } from "@tanstack/react-query";
@@ -26,7 +25,6 @@ export function SignedInNavigator({ userId, onReady }) {
 
   function handleReady() {
     clearDestination();
-    activateRoleOfCurrentRoute();
     onReady();
   }
 
@@ -40,14 +38,12 @@ export function SignedInNavigator({ userId, onReady }) {
       onReady={handleReady}
       onStateChange={activateRoleOfCurrentRoute}
     >
-      <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(STACK_SCREENS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
-      </BottomSheetModalProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {Object.entries(STACK_SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }
