@@ -120,13 +120,11 @@ test("Repeat publishes the picked dates at the same Dutch clock time", async ({
   await getButton(page, "Every Saturday of this month").click();
   await getButton(page, "Next month").click();
   await page.getByRole("checkbox", { name: "Sat 3 Apr" }).click();
-  await getButton(page, "Publish 2 shifts").click();
+  await getButton(page, "Publish 4 shifts").click();
 
-  await expect(page.getByRole("button", { name: "17:00 – 23:00" })).toContainText([
-    "Sat 20 Mar",
-    "Sat 27 Mar",
-    "Sat 3 Apr",
-  ]);
+  for (const day of ["6 Mar", "13 Mar", "20 Mar", "27 Mar", "3 Apr"]) {
+    await expect(page.getByRole("button", { name: `Sat ${day}, 17:00 – 23:00` })).toBeVisible();
+  }
 });
 
 test("a past posting can be unfolded and deleted", async ({ server, openApp }) => {

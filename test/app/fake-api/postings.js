@@ -1,6 +1,15 @@
 import { createPageSchema } from "@aflos/rules/schemas/common";
-import { postingCountsSchema, postingSchema } from "@aflos/rules/schemas/postings";
-import { buildPage } from "./records.js";
+import {
+  postingChangesSchema,
+  postingCountsSchema,
+  postingInputSchema,
+  postingSchema,
+  reachQuerySchema,
+  reachSchema,
+  recentLocationSchema,
+} from "@aflos/rules/schemas/postings";
+import { vacancySchema } from "@aflos/rules/schemas/vacancies";
+import { buildPage, buildVacancy, requireVacancy } from "./records.js";
 
 function listPostings({ state, user }) {
   const counts = { newResponseCount: 0, waitingResponseCount: 0, alertedCount: 0 };
@@ -20,5 +29,36 @@ export const postingRoutes = [
     route: "GET /postings/counts",
     response: postingCountsSchema,
     handle: (request) => ({ open: listPostings(request).length, filled: 0, closed: 0, past: 0 }),
+  },
+  {
+    route: "GET /postings/locations",
+    response: createPageSchema(recentLocationSchema),
+    handle: () => buildPage([]),
+  },
+  {
+    route: "GET /postings/reach",
+    response: reachSchema,
+    handle: ({ query }) => ({
+      locumCount: reachQuerySchema.parse(query).ratePerHour >= 120 ? 40 : 0,
+    }),
+  },
+  {
+    route: "POST /vacancies",
+    response: vacancySchema,
+    handle({ state, body }) {
+      const id = String(100 + state.vacancies.length);
+      state.vacancies.push(buildVacancy({ ...postingInputSchema.parse(body), id }));
+      return requireVacancy(state, id);
+    },
+  },
+  {
+    route: "PATCH /vacancies/:id",
+    response: vacancySchema,
+    handle({ state, params, body }) {
+      const vacancy = requireVacancy(state, params.id);
+      return Object.assign(vacancy, postingChangesSchema.parse(body), {
+        version: vacancy.version + 1,
+      });
+    },
   },
 ];
