@@ -49,7 +49,7 @@ function Tab({ name, badges, isSelected, onPress }) {
       >
         {label}
       </Text>
-      <CountBadge count={count} className="absolute left-1/2 top-1 ml-0.5" />
+      <CountBadge count={count} className="absolute left-1/2 top-1 ml-1.5" />
     </Pressable>
   );
 }

@@ -1,11 +1,10 @@
-import { Platform, Switch, View } from "react-native";
+import { Switch, View } from "react-native";
 import { useColors } from "@/hooks/useColors";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export function SwitchRow({ icon, label, description, value, onChange, disabled = false }) {
   const colors = useColors();
-  const browserProps = { activeThumbColor: colors.onPrimary, style: { height: 28, width: 48 } };
   return (
     <View className="min-h-14 flex-row items-center gap-3 py-3">
       {icon && <Icon icon={icon} color="muted" />}
@@ -21,7 +20,6 @@ export function SwitchRow({ icon, label, description, value, onChange, disabled 
         trackColor={{ false: colors.field, true: colors.primary }}
         thumbColor={value ? colors.onPrimary : colors.onHeader}
         ios_backgroundColor={colors.field}
-        {...(Platform.OS === "web" && browserProps)}
       />
     </View>
   );

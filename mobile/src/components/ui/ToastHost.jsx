@@ -2,12 +2,14 @@ import { getContentColorName } from "@aflos/rules/colors";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { Icon } from "./Icon";
 import { CircleAlertIcon, CircleCheckIcon, InfoIcon } from "./icons";
 import { Text } from "./Text";
 
 // Clears the header's title row, so that Back stays in reach.
-const TOP_OFFSET = 60;
+const TOP_OFFSET = 72;
+const OFFLINE_BANNER_HEIGHT = 34;
 
 const APPEARANCES = {
   success: { icon: CircleCheckIcon, tint: "green" },
@@ -40,5 +42,6 @@ const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToa
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
+  const bannerHeight = useIsOnline() ? 0 : OFFLINE_BANNER_HEIGHT;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET + bannerHeight} />;
 }

@@ -1,6 +1,6 @@
 import { Platform, Pressable } from "react-native";
 
-/** A Pressable with the role "checkbox" or "radio". */
+/** A Pressable with the role "checkbox", "radio" or "switch". */
 export function Toggle({ isChecked, onPress, disabled, ...props }) {
   // react-native-web handles the space bar only for the role "button".
   function pressOnSpace(event) {
