@@ -3,7 +3,7 @@ import path from "node:path";
 import { COLORS } from "@aflos/rules/colors";
 import { MARK } from "@aflos/rules/mark";
 import { chromium } from "@playwright/test";
-import { findChromium } from "../test/browser/support/chromium.js";
+import { getLaunchOptions } from "../test/browser/support/chromium.js";
 
 const ASSET_DIRECTORY = path.join(import.meta.dirname, "../mobile/assets");
 const { accent, header, onHeader } = COLORS.light;
@@ -28,7 +28,7 @@ function renderIcon({ markScale, background = "none", accentColor = accent, radi
   </div>`;
 }
 
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(getLaunchOptions());
 const page = await browser.newPage();
 for (const icon of ICONS) {
   await page.setViewportSize({ width: icon.size, height: icon.size });

@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { findChromium } from "./support/chromium.js";
+import { getLaunchOptions } from "./support/chromium.js";
 
 export default defineConfig({
   outputDir: "../../output/browser-tests",
@@ -12,6 +12,6 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
   },
 });

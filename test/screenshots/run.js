@@ -4,7 +4,7 @@ import { mkdir, readdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { chromium } from "@playwright/test";
-import { findChromium } from "../browser/support/chromium.js";
+import { getLaunchOptions } from "../browser/support/chromium.js";
 import { captureScene } from "./capture-scene.js";
 import { writeContactSheets } from "./contact-sheets.js";
 import { VARIANTS } from "./variants.js";
@@ -59,7 +59,7 @@ async function captureArea(browser, area) {
 
 const sceneFiles = await readdir(path.join(import.meta.dirname, "scenes"));
 const areas = sceneFiles.map((file) => path.parse(file).name);
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(getLaunchOptions());
 for (const area of areas.filter((name) => isSelected("area", name)))
   await captureArea(browser, area);
 await browser.close();

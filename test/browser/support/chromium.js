@@ -7,6 +7,26 @@ const MACOS_PATHS = [
   "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
 ];
 
+const DISABLED_FEATURES = [
+  // Chromium preloads these parts of its own UI for each window, at over a CPU second each time.
+  "InitialWebUI",
+  "PreloadTopChromeWebUI",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // The flag replaces Playwright's own, so these repeat what it disables.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "Translate",
+];
+
 export function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const directories = process.env.PATH.split(path.delimiter);
@@ -17,4 +37,11 @@ export function findChromium() {
   if (!executablePath)
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
   return executablePath;
+}
+
+export function getLaunchOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [`--disable-features=${DISABLED_FEATURES.join(",")}`],
+  };
 }
