@@ -3,8 +3,7 @@ import { countMatchesByType } from "./queries.js";
 
 export async function countVacancies({ db, clock }, { caller, filters }) {
   const search = { now: clock.now(), locum: caller, filters: { ...filters, types: [] } };
-  const byType = Object.fromEntries(VACANCY_TYPES.map((type) => [type, 0]));
-  for (const { type, count } of await countMatchesByType(db, search)) byType[type] = count;
+  const byType = await countMatchesByType(db, search);
 
   const selectedTypes = filters.types.length > 0 ? filters.types : VACANCY_TYPES;
   return { total: selectedTypes.reduce((sum, type) => sum + byType[type], 0), byType };

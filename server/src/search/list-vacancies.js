@@ -1,7 +1,7 @@
 import { requireRole } from "../accounts/authenticate.js";
 import { buildPage } from "../http/paging.js";
 import { selectCallerAndFeed, selectSearchJsonLines } from "./queries.js";
-import { SORT_DEFINITIONS } from "./sort-orders-sql.js";
+import { SORT_DEFINITIONS } from "./sort-order-sql.js";
 
 /** Assembles a page from the JSON that PostgreSQL built, parsing only the last item. */
 function serializePage(jsonLines, { sort, limit }) {

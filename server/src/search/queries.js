@@ -1,10 +1,11 @@
+import { VACANCY_TYPES } from "@aflos/rules/enums";
 import { DISTANCE_STEP_KM, RATE_STEP_EUROS } from "@aflos/rules/search-filters";
 import { DUTCH_TIME_ZONE } from "@aflos/rules/time";
 import { selectCallerSql } from "../accounts/caller-sql.js";
 import { buildDistanceSql } from "../vacancies/distance-sql.js";
 import { buildDayStartSql, buildMatchRuleSql } from "../vacancies/match-rule-sql.js";
 import { buildListedVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
-import { buildAfterCursorSql, buildOrderBySql } from "./sort-orders-sql.js";
+import { buildAfterCursorSql, buildOrderBySql } from "./sort-order-sql.js";
 
 // Every statement in this file has the current time as $1, and the relations locum and wishes.
 const MATCH_RULE = buildMatchRuleSql({
@@ -85,12 +86,17 @@ export async function selectSearchJsonLines(db, search, { sort, rowCount, after 
   return jsonLines;
 }
 
-/** Resolves with `{ type, count }` for each type that has a match. */
-export function countMatchesByType(db, search) {
-  return db.queryRows(
-    `SELECT vacancies.type, count(*)::integer AS count ${SEARCH_MATCHES} GROUP BY vacancies.type`,
+// A counter per type, because GROUP BY may sort all matches.
+const COUNT_FIELDS = VACANCY_TYPES.map(
+  (type) => `'${type}', count(*) FILTER (WHERE vacancies.type = '${type}')`,
+);
+
+export async function countMatchesByType(db, search) {
+  const { countByType } = await db.queryRow(
+    `SELECT json_build_object(${COUNT_FIELDS.join(", ")}) AS count_by_type ${SEARCH_MATCHES}`,
     listSearchValues(search),
   );
+  return countByType;
 }
 
 const DISTANCE = buildDistanceSql({ vacancy: "vacancies", locum: "locum" });

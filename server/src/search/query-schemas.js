@@ -3,7 +3,7 @@ import { filtersSchema, orderedDatesCheck } from "@aflos/rules/schemas/search";
 import { DEFAULT_FILTERS, DEFAULT_SORT_ORDER, SORT_ORDERS } from "@aflos/rules/search-filters";
 import { z } from "zod";
 import { createPagingFields } from "../http/paging.js";
-import { SORT_DEFINITIONS } from "./sort-orders-sql.js";
+import { SORT_DEFINITIONS } from "./sort-order-sql.js";
 
 function createCursorSchema(sort) {
   const valueSchemas = SORT_DEFINITIONS[sort].keys.map((key) => key.schema);

@@ -18,7 +18,7 @@ export function buildDayStartSql(date) {
  */
 export function buildMatchRuleSql({ vacancy, locum, wishes, now }) {
   const maxDistanceKm = `${wishes}.max_distance_km`;
-  // coalesce admits a NULL distance or limit. It also hides its three conditions from the planner,
+  // coalesce admits a NULL distance or limit. It also hides its conditions from the planner,
   // which would underestimate each of them and then sort all matches to return one page.
   return `
     ${vacancy}.status = 'open'
@@ -30,14 +30,14 @@ export function buildMatchRuleSql({ vacancy, locum, wishes, now }) {
     AND coalesce(
       ${vacancy}.end_at > ${now}
         AND ${vacancy}.positions - ${vacancy}.positions_filled >= ${wishes}.min_positions
-        AND ${buildDistanceSql({ vacancy, locum })} <= ${maxDistanceKm},
+        AND ${buildDistanceSql({ vacancy, locum })} <= ${maxDistanceKm}
+        AND ${vacancy}.client_id <> ${locum}.id
+        AND NOT EXISTS (
+          SELECT
+          FROM (SELECT blocker_id, blocked_id FROM blocks
+                UNION ALL SELECT blocked_id, blocker_id FROM blocks) AS pairs (locum_id, client_id)
+          WHERE pairs.locum_id = ${locum}.id AND pairs.client_id = ${vacancy}.client_id
+        ),
       true
-    )
-    AND ${vacancy}.client_id <> ${locum}.id
-    AND NOT EXISTS (
-      SELECT
-      FROM (SELECT blocker_id, blocked_id FROM blocks
-            UNION ALL SELECT blocked_id, blocker_id FROM blocks) AS pairs (locum_id, client_id)
-      WHERE pairs.locum_id = ${locum}.id AND pairs.client_id = ${vacancy}.client_id
     )`;
 }
