@@ -62,7 +62,7 @@ test("a card shows the shift in Dutch time, its pay, distance and response", asy
   const page = await openApp(locum, "feed");
 
   await expect(getCards(page)).toHaveAccessibleName(
-    "Night shift €135/hour Huisartsenpost De Linde 9 h · €1,215 " +
+    "Night shift Huisartsenpost De Linde €135/hour 9 h · €1,215 " +
       "Tue 12 Jan, 23:00 – Wed 08:00 Amersfoort · 20 km 2 left Responded",
   );
 });

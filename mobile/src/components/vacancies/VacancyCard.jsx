@@ -11,32 +11,46 @@ import { useFormats } from "@/hooks/useFormats";
 import { useNow } from "@/hooks/useNow";
 import { VacancyPills } from "./VacancyPills";
 
-function TitleAndPay({ vacancy }) {
+// At the default text size. Below it, the longest title does not fit beside a rate with cents.
+const MIN_WIDTH_FOR_PAY_COLUMN = 360;
+
+function Pay({ vacancy, className }) {
   const { t } = useTranslation();
   const { formatEuros, formatShiftHours, formatTotalPay } = useFormats();
   return (
-    <View className="mb-1 flex-row items-center gap-3">
-      <ShiftTypeIcon type={vacancy.type} />
-      <View className="flex-1">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="heading" className="flex-1">
-            {t(`shiftTitle.${vacancy.type}`)}
-          </Text>
-          <Text variant="figure" className="max-w-[60%] text-right">
-            {formatEuros(vacancy.ratePerHour)}
-            <Text variant="detail">{t("units.perHour")}</Text>
-          </Text>
-        </View>
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="secondary" numberOfLines={2} className="flex-1">
+    <View className={className}>
+      <Text variant="figure">
+        {formatEuros(vacancy.ratePerHour)}
+        <Text variant="detail">{t("units.perHour")}</Text>
+      </Text>
+      <Text variant="detail">{`${formatShiftHours(vacancy)} · ${formatTotalPay(vacancy)}`}</Text>
+    </View>
+  );
+}
+
+function TitleAndPay({ vacancy }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasPayColumn = width / fontScale >= MIN_WIDTH_FOR_PAY_COLUMN;
+  return (
+    <>
+      <View className="mb-1 flex-row">
+        <ShiftTypeIcon type={vacancy.type} />
+        <View className="ml-3 flex-1 pt-px">
+          <Text variant="heading">{t(`shiftTitle.${vacancy.type}`)}</Text>
+          <Text variant="secondary" numberOfLines={2}>
             {vacancy.practiceName ?? t("user.deleted")}
           </Text>
-          <Text variant="detail" className="max-w-[60%] text-right">
-            {`${formatShiftHours(vacancy)} · ${formatTotalPay(vacancy)}`}
-          </Text>
         </View>
+        {hasPayColumn && <Pay vacancy={vacancy} className="ml-2 items-end" />}
       </View>
-    </View>
+      {!hasPayColumn && (
+        <Pay
+          vacancy={vacancy}
+          className="flex-row flex-wrap items-baseline justify-between gap-x-3"
+        />
+      )}
+    </>
   );
 }
 
@@ -95,6 +109,7 @@ export function VacancyCard({ vacancy, onPress, footer, isNew = false, isUnliste
     <Card isPadded={false}>
       <Pressable
         role="button"
+        testID="vacancy-card"
         onPress={onPress}
         className="gap-1.5 rounded-2xl p-4 active:opacity-70"
       >
