@@ -30,12 +30,14 @@ function renderPhoneApp({ notifyPush = false, hasPushGateway, ...options } = {})
   return renderApp({ api, services: { pushChannel: createPhonePushChannel() }, ...options });
 }
 
-function findPushSwitch(options) {
-  return screen.findByRole("switch", { name: "Push notifications", ...options });
+// Testing Library knows neither the role nor the `on` prop of Android's switch.
+function isPushOn() {
+  const { props } = screen.getByLabelText("Push notifications");
+  return Platform.OS === "ios" ? props.value : props.on;
 }
 
 async function turnPushOn() {
-  await fireEventAsync(await findPushSwitch(), "valueChange", true);
+  await fireEventAsync(await screen.findByLabelText("Push notifications"), "valueChange", true);
   await advanceTime(SECOND_MS);
 }
 
@@ -56,7 +58,7 @@ describe("Notification settings", () => {
     const { api } = await renderPhoneApp({ link: SETTINGS_LINK });
     await turnPushOn();
 
-    expect(await findPushSwitch()).toBeChecked();
+    expect(isPushOn()).toBe(true);
     expect(api.state.preferences.notifyPush).toBe(true);
     expect(api.state.deviceToken).toEqual({ token: "first-token", platform: Platform.OS });
   });
@@ -69,19 +71,19 @@ describe("Notification settings", () => {
     await pressButton("Open system settings");
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-    expect(await findPushSwitch()).not.toBeChecked();
+    expect(isPushOn()).toBe(false);
     expect(api.state.preferences.notifyPush).toBe(false);
   });
 
   test("permission that was revoked meanwhile is noticed on return", async () => {
     system.status = "granted";
     await renderPhoneApp({ link: SETTINGS_LINK, notifyPush: true });
-    await findPushSwitch({ checked: true });
+    await waitFor(() => expect(isPushOn()).toBe(true));
 
     system.status = "denied";
     await returnToApp();
 
-    expect(await findPushSwitch()).not.toBeChecked();
+    expect(isPushOn()).toBe(false);
   });
 
   test("without a gateway, push is unavailable", async () => {
