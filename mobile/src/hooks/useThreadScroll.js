@@ -1,15 +1,20 @@
 import { useCallback, useEffect, useRef, useState } from "react";
+import { useDebouncedValue } from "./useDebouncedValue";
 
 const END_TOLERANCE = 48;
+// For 100 ms after its initial scroll, FlashList does not compensate for rows that are prepended.
+const SETTLE_DELAY_MS = 200;
 
 /**
  * Keeps a FlashList of `rows` at its end while the user has not scrolled up: through new messages,
  * a growing composer and the keyboard. Sending a message returns to the end.
  */
-export function useThreadScroll(rows, { startsAtEnd }) {
+export function useThreadScroll(rows, { startsAtEnd, onStartReached }) {
   const listRef = useRef(null);
   const position = useRef({ isFollowing: startsAtEnd, offset: 0 });
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isSettled = useDebouncedValue(isLoaded, SETTLE_DELAY_MS);
 
   const followEnd = useCallback(() => {
     if (position.current.isFollowing)
@@ -38,15 +43,18 @@ export function useThreadScroll(rows, { startsAtEnd }) {
     });
   }
 
-  // A list that opens at offset 0 sends no scroll event.
   function handleLoad() {
     const list = listRef.current;
     if (!list) return;
-    updatePosition({
-      offset: position.current.offset,
-      contentHeight: list.getChildContainerDimensions().height,
-      viewportHeight: list.getWindowSize().height,
-    });
+    const contentHeight = list.getChildContainerDimensions().height;
+    const viewportHeight = list.getWindowSize().height;
+    updatePosition({ offset: position.current.offset, contentHeight, viewportHeight });
+    setIsLoaded(true);
+    if (contentHeight > viewportHeight) return;
+
+    // Content that fits sends no scroll event, so FlashList keeps the offset that it estimated
+    // for the initial row and reports no row as viewable.
+    list.scrollToIndex({ index: 0 });
   }
 
   const sendingRowKey = rows.findLast((row) => row.delivery === "sending")?.key;
@@ -60,6 +68,7 @@ export function useThreadScroll(rows, { startsAtEnd }) {
     scrollProps: {
       ref: listRef,
       onLoad: handleLoad,
+      onStartReached: isSettled ? onStartReached : undefined,
       onScroll: handleScroll,
       onLayout: followEnd,
       onContentSizeChange: followEnd,

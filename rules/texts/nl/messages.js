@@ -48,7 +48,7 @@ export default {
     declined_other: "Je reactie is afgewezen",
     withdrawn_own: "Je hebt je teruggetrokken",
     withdrawn_other: "{{name}} heeft zich teruggetrokken",
-    released_own: "Je hebt de boeking van {{name}} geannuleerd",
+    released_own: "Je hebt {{name}} afgezegd",
     released_other: "Je boeking is geannuleerd",
     confirmed_own: "Je hebt de nieuwe voorwaarden bevestigd",
     confirmed_other: "{{name}} heeft de nieuwe voorwaarden bevestigd",

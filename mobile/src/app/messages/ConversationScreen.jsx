@@ -12,7 +12,8 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { useConversation } from "@/hooks/useConversations";
 
-function Conversation({ conversationId }) {
+export function ConversationScreen({ route }) {
+  const { conversationId } = route.params;
   const { t } = useTranslation();
   const query = useConversation(conversationId);
   const [overlay, setOverlay] = useState(null);
@@ -53,9 +54,4 @@ function Conversation({ conversationId }) {
       {overlay === "report" && <ReportDialog subject={{ conversationId }} onClose={closeOverlay} />}
     </Screen>
   );
-}
-
-// A tapped notice can change the params of the open screen; the key then resets its state.
-export function ConversationScreen({ route: { params } }) {
-  return <Conversation key={params.conversationId} conversationId={params.conversationId} />;
 }

@@ -53,6 +53,7 @@ export function MessageList({ conversation, thread }) {
   const [unreadIndex] = useState(() => rows.findIndex((row) => row.type === "unread"));
   const { scrollProps, isAtEnd, scrollToEnd } = useThreadScroll(rows, {
     startsAtEnd: unreadIndex < 0,
+    onStartReached: thread.loadOlder,
   });
 
   const reportViewedRows = useCallback(
@@ -80,7 +81,6 @@ export function MessageList({ conversation, thread }) {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={reportViewedRows}
-        onStartReached={thread.loadOlder}
         onStartReachedThreshold={1}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
