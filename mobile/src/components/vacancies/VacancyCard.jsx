@@ -1,7 +1,7 @@
 import { getTownName } from "@aflos/rules/text";
 import { countPositionsLeft, isOpen } from "@aflos/rules/vacancy-status";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { BanIcon, CalendarIcon, MapPinIcon, UsersRoundIcon } from "@/components/ui/icons";
