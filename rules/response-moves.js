@@ -1,4 +1,5 @@
 import { HOUR_MS } from "./limits.js";
+import { isActive } from "./postings.js";
 import { hasEnded } from "./time.js";
 import { getCurrentStatus, isOpen } from "./vacancy-status.js";
 
@@ -32,11 +33,6 @@ export function isShortNotice(vacancy, now) {
   return new Date(vacancy.startAt) - now <= SHORT_NOTICE_HOURS * HOUR_MS;
 }
 
-/** A filled vacancy can reopen until it ends, so its waiting responses are reserves. */
-function canStillBook(vacancy, now) {
-  return ["open", "filled"].includes(vacancy.status) && !hasEnded(vacancy, now);
-}
-
 function findAcceptRefusal({ response, vacancy, now }) {
   if (!isOpen(vacancy, now)) return "vacancy_unavailable";
   if (response.needsConfirmation) return "terms_not_confirmed";
@@ -52,7 +48,7 @@ export function findMoveRefusal(move, { response, vacancy, now }) {
   }
   if (isBooking(response) && hasEnded(vacancy, now)) return "shift_ended";
   if (move === "accept") return findAcceptRefusal({ response, vacancy, now });
-  if (move === "confirm" && !canStillBook(vacancy, now)) return "vacancy_unavailable";
+  if (move === "confirm" && !isActive(vacancy, now)) return "vacancy_unavailable";
   return null;
 }
 

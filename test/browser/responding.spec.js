@@ -52,6 +52,7 @@ test("a rate cut while the sheet is open is shown before sending", async ({ serv
   await writeResponse(page, MESSAGE);
 
   await client.api.patch(`/vacancies/${vacancy.id}`, { ratePerHour: 120 });
+  await page.clock.fastForward("00:15");
 
   await expect(page.getByRole("alert")).toContainText("Now: €120/hourWas: €135/hour");
   await expect(getButton(page, "Send response")).toBeDisabled();

@@ -10,7 +10,7 @@ import { showErrorToast, showToast } from "@/services/toasts";
 import { useIdempotencyKey } from "./useIdempotencyKey";
 import { useNow } from "./useNow";
 import { useInvalidateResponses, useResponseSummary } from "./useResponses";
-import { getVacancyQueryKey } from "./useVacancy";
+import { getVacancyQueryKey, useVacancyPolling } from "./useVacancy";
 
 function useRespondMutation(vacancy) {
   const { t } = useTranslation();
@@ -37,6 +37,7 @@ export function useRespondForm(vacancy) {
   const [seenTerms, setSeenTerms] = useState(() => getTerms(vacancy));
   const summary = useResponseSummary();
   const mutation = useRespondMutation(vacancy);
+  useVacancyPolling(vacancy.id);
 
   const input = respondInputSchema.safeParse({ message, version: vacancy.version });
   const isAvailable = isOpen(vacancy, now);

@@ -1,6 +1,9 @@
+import { SECOND_MS } from "@aflos/rules/limits";
 import { useIsRestoring, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { api } from "@/services/api";
+
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 const LIST_SOURCES = [
   { queryKey: ["vacancies"], toVacancy: (item) => item },
@@ -36,6 +39,18 @@ export function getVacancyQueryKey(vacancyId) {
   return ["vacancies", "detail", vacancyId];
 }
 
+function getQueryOptions(vacancyId) {
+  return {
+    queryKey: getVacancyQueryKey(vacancyId),
+    queryFn: ({ signal }) => api.get(`/vacancies/${vacancyId}`, { signal }),
+  };
+}
+
+/** Keeps useVacancy current for a locum who has not responded, and so gets no live events. */
+export function useVacancyPolling(vacancyId) {
+  useQuery({ ...getQueryOptions(vacancyId), refetchInterval: POLL_INTERVAL_MS });
+}
+
 /**
  * Until the server answers, `data` comes from cached lists, so a vacancy opens at once and offline.
  * The fields that only vacancyDetailSchema has are undefined in such a copy.
@@ -43,10 +58,7 @@ export function getVacancyQueryKey(vacancyId) {
 export function useVacancy(vacancyId) {
   const queryClient = useQueryClient();
   const isRestoring = useIsRestoring();
-  const query = useQuery({
-    queryKey: getVacancyQueryKey(vacancyId),
-    queryFn: ({ signal }) => api.get(`/vacancies/${vacancyId}`, { signal }),
-  });
+  const query = useQuery(getQueryOptions(vacancyId));
   const cachedCopies = useMemo(
     () => (isRestoring ? [] : listCachedCopies(queryClient, vacancyId)),
     [isRestoring, queryClient, vacancyId],

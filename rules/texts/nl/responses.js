@@ -50,7 +50,7 @@ export default {
     message: "Je kunt pas worden geaccepteerd als je bevestigt.",
     current: "Nu: {{value}}",
     previous: "Was: {{value}}",
-    acknowledge: "Verder met de nieuwe voorwaarden",
+    acknowledge: "Verder met de wijziging",
     confirm: "Wijziging bevestigen",
     confirmed: "Wijziging bevestigd",
   },

@@ -39,7 +39,7 @@ const SELECT_RESPONSE_DETAIL = {
              ORDER BY shift.start_at DESC LIMIT ${MAX_EARLIER_SHIFTS}
            )) AS earlier_shifts
     ${SOURCE_SQL}
-    WHERE responses.id = $1 AND $3 IN (responses.locum_id, vacancies.client_id)`,
+    WHERE responses.id = $1 AND vacancies.client_id = $3`,
 };
 
 export function findOwnPosting(db, { vacancyId, clientId }) {
@@ -54,7 +54,6 @@ export function listReceivedResponses(db, { vacancyId, cursor = [0, 0], rowCount
   return db.queryRows(SELECT_RECEIVED_RESPONSES, [vacancyId, now, ...cursor, rowCount]);
 }
 
-/** Resolves with undefined unless `userId` is the response's locum or client. */
-export function findResponseDetail(db, { responseId, userId, now }) {
-  return db.queryRow(SELECT_RESPONSE_DETAIL, [responseId, now, userId]);
+export function findResponseDetail(db, { responseId, clientId, now }) {
+  return db.queryRow(SELECT_RESPONSE_DETAIL, [responseId, now, clientId]);
 }

@@ -96,11 +96,11 @@ export const responseRoutes = [
   {
     method: "get",
     path: "/responses/:id",
-    summary: "Get a response, with the shifts that its locum has worked for its client",
-    access: "user",
+    summary: "Get a received response, with the shifts that its locum has worked for the caller",
+    access: "client",
     response: responseDetailSchema,
     async handle({ db, clock }, { params, caller }) {
-      const lookup = { responseId: params.id, userId: caller.id, now: clock.now() };
+      const lookup = { responseId: params.id, clientId: caller.id, now: clock.now() };
       return requireFound(await findResponseDetail(db, lookup));
     },
   },

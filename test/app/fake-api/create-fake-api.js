@@ -54,6 +54,7 @@ export function createFakeApi(initialState) {
     accounts: [buildAccount()],
     preferences: buildPreferences(),
     vacancies: [],
+    responses: [],
     ...initialState,
   };
   const requests = [];

@@ -131,6 +131,7 @@ export const scenes = [
     async interact({ page, t, client, vacancy }) {
       await writeMessage({ page, t });
       await client.api.patch(`/vacancies/${vacancy.id}`, { ratePerHour: 145 });
+      await page.clock.fastForward("00:15");
       await page.getByText(t("changedTerms.title")).waitFor();
     },
   },

@@ -81,7 +81,7 @@ export function buildRouteSamples(scenario, caller) {
     "GET /vacancies/:id/responses": { allowed: THE_CLIENT, param: booking.vacancyId },
     "GET /responses": { allowed: ANY_LOCUM },
     "GET /responses/summary": { allowed: ANY_LOCUM },
-    "GET /responses/:id": { allowed: BOTH_PARTIES, param: booking.id },
+    "GET /responses/:id": { allowed: THE_CLIENT, param: booking.id },
     "PATCH /responses/:id": {
       allowed: THE_CLIENT,
       param: response.id,

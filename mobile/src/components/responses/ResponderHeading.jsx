@@ -11,7 +11,7 @@ export function ResponderHeading({ response: { displayName, createdAt } }) {
     <View className="flex-row items-center gap-3.5 pb-2">
       <Avatar name={displayName} size={52} />
       <View className="flex-1">
-        <Text variant="title" color="onHeader" numberOfLines={3}>
+        <Text variant="figure" color="onHeader">
           {displayName ?? t("user.deleted")}
         </Text>
         <Text variant="secondary" color="onHeaderMuted">

@@ -4,7 +4,7 @@ import BottomSheet, {
   useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/hooks/useColors";
 import { useDismissKey } from "@/hooks/useDismissKey";
@@ -14,6 +14,10 @@ import { Text } from "./Text";
 
 // By default the library presents the whole sheet as one English-labelled slider.
 const NOT_ACCESSIBLE = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+// A browser scrolls a container with hidden overflow to follow the focus, displacing the sheet.
+const CONTAINER_STYLE = Platform.select({ web: { overflowX: "clip", overflowY: "clip" } });
+const MIN_TOP_GAP = 12;
 
 function Backdrop(props) {
   return (
@@ -79,7 +83,8 @@ export function Sheet({ title, onClose, children }) {
       enableBlurKeyboardOnGesture
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
-      topInset={insets.top}
+      topInset={insets.top + MIN_TOP_GAP}
+      containerStyle={CONTAINER_STYLE}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

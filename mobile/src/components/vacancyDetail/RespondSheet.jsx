@@ -48,14 +48,14 @@ function RespondWarning({ vacancy, form }) {
   }
   if (form.hasChangedTerms) {
     return (
-      <Banner
-        role="alert"
-        tint="amber"
-        icon={TriangleAlertIcon}
-        title={t("changedTerms.title")}
-        action={{ label: t("changedTerms.acknowledge"), onPress: form.acknowledgeTerms }}
-      >
+      <Banner role="alert" tint="amber" icon={TriangleAlertIcon} title={t("changedTerms.title")}>
         <TermChanges previous={form.seenTerms} current={vacancy} />
+        <Button
+          size="small"
+          className="my-1"
+          label={t("changedTerms.acknowledge")}
+          onPress={form.acknowledgeTerms}
+        />
       </Banner>
     );
   }
