@@ -21,3 +21,8 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Activates the reading-order of ListCell. */
+div:has(> [style*="reading-order"]) {
+  reading-flow: source-order;
+}

@@ -8,6 +8,7 @@ import { useRefresh } from "@/hooks/useRefresh";
 import { Button } from "./Button";
 import { Divider } from "./Divider";
 import { ErrorState } from "./ErrorState";
+import { ListCell } from "./ListCell";
 import { CardsSkeleton, RowsSkeleton } from "./Skeleton";
 import { Spinner } from "./Spinner";
 
@@ -82,6 +83,7 @@ export function QueryList({
         ref={listRef}
         data={items}
         keyExtractor={getItemId}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={header}
         ListFooterComponent={renderStatus()}
