@@ -23,4 +23,8 @@ function preventDoubleSubmission(form) {
 
 document.querySelectorAll(".reveal").forEach(enablePasswordReveal);
 document.querySelectorAll("form").forEach(preventDoubleSubmission);
-document.querySelector("[aria-invalid]")?.focus();
+
+const firstInvalidInput = document.querySelector("[aria-invalid]");
+firstInvalidInput?.focus();
+// Focus alone can leave the error text under the input outside the viewport.
+firstInvalidInput?.scrollIntoView({ block: "center" });
