@@ -17,4 +17,5 @@ export const placeRoutes = [
     response: createPageSchema(placeSchema),
     handle: () => buildPage([AMERSFOORT]),
   },
+  { route: "GET /places/nearest", response: placeSchema, handle: () => AMERSFOORT },
 ];

@@ -53,7 +53,7 @@ export const scenes = [
     setUp: openPostShift,
     async interact({ page, t }) {
       await page.getByPlaceholder(t("placeField.placeholder")).fill("Kerkstraat 12, Heng");
-      await page.getByRole("option", { name: /Overijssel/ }).waitFor();
+      await page.getByRole("option", { name: "Hengelo (Overijssel)" }).waitFor();
       await page.keyboard.press("ArrowDown");
     },
   },

@@ -23,6 +23,7 @@ const ROWS = [
   "Kerkstraat;1;;;7255CB;Hengelo (Gld);Bronckhorst;Gelderland;52.050;6.310",
   "Kerkstraat;1;;;7553VS;Hengelo;Hengelo;Overijssel;52.258;6.788",
   "Kerkstraat;1;;;5854AJ;Bergen L;Bergen (L.);Limburg;51.600;6.033",
+  "Zuiderlingedijk;1;;;4211BA;Spijk;West Betuwe;Gelderland;51.855;5.010",
   "Haarstraat;3;;;7462AK;Rijssen;Rijssen-Holten;Overijssel;52.307;6.516",
 ];
 
@@ -87,6 +88,7 @@ describe("the first suggestion after an import", () => {
     "Badhuisweg 10, Scheveningen": "Badhuisweg 10, Den Haag",
     "Kerkstraat 1 Bergen L": "Kerkstraat 1, Bergen (Limburg)",
     "7255CB 1": "Kerkstraat 1, Hengelo (Gelderland)",
+    "4211BA 1": "Zuiderlingedijk 1, Spijk (West Betuwe)",
     rijssen: "Rijssen",
     "De Linde, dorpsstraat 1, 2e etage, Zeist": "De Linde, Dorpsstraat 1, 2e etage, Zeist",
   };

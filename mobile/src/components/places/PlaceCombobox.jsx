@@ -21,6 +21,12 @@ function toSuggestionOption(place, onSelectPlace) {
   };
 }
 
+/** Enter also closes a phone's keyboard, so it must not accept a guess such as Druten for Drunen. */
+function isSpelledAs(place, typedText) {
+  const normalizeText = (text) => text.toLowerCase().replace(/[\s,]/g, "");
+  return normalizeText(place.text) === normalizeText(typedText);
+}
+
 function InputSuffix({ isChosen, hasText, onClear }) {
   const { t } = useTranslation();
   if (isChosen) return <Icon icon={CircleCheckIcon} color="onGreen" />;
@@ -79,8 +85,9 @@ export function PlaceCombobox({
   }
 
   function selectDefaultOption() {
-    const bestSuggestion = isExpanded && !suggestions.isPending ? suggestionOptions[0] : undefined;
-    (activeOption ?? bestSuggestion)?.onSelect();
+    const [bestPlace] = suggestions.isPending ? [] : suggestions.places;
+    if (activeOption) activeOption.onSelect();
+    else if (bestPlace && isSpelledAs(bestPlace, value)) onSelectPlace(bestPlace);
   }
 
   const comboboxProps = Platform.select({

@@ -3,8 +3,8 @@ import { toSearchKey } from "../search-key.js";
 import { listTownKeys } from "../town-keys.js";
 import { generateTownIds, listBundledTowns, saveTowns } from "../write-queries.js";
 
-// 11 to 18 km: more than a city's radius, less than the distance between namesakes.
-const MAX_OFFSET_DEGREES = 0.16;
+// 7 to 11 km: more than a city's radius, less than the distance between namesakes.
+const MAX_OFFSET_DEGREES = 0.1;
 // An export has no population, so it is estimated from the national mean.
 const INHABITANTS_PER_RANGE = 40;
 
