@@ -7,6 +7,8 @@ import { bookLocum, buildVacancyInput, publishVacancy } from "../../support/fixt
 import { TEST_START_TIME } from "../../support/test-clock.js";
 import { startTestServer } from "../../support/test-server.js";
 
+const WINTER_EVENING = { startAt: "2027-03-20T17:00:00+01:00", endAt: "2027-03-20T23:00:00+01:00" };
+
 let server;
 let client;
 
@@ -39,14 +41,24 @@ function insertVacanciesToday(vacancyCount) {
 }
 
 test("a copy starts at the same Dutch clock time after summer time begins", async () => {
-  const vacancy = await publishVacancy(client, {
-    startAt: "2027-03-20T17:00:00+01:00",
-    endAt: "2027-03-20T23:00:00+01:00",
-  });
+  const vacancy = await publishVacancy(client, WINTER_EVENING);
 
   const { body } = await requestRepeat(vacancy, { dates: ["2027-04-03"] });
 
   assert.equal(body.items[0].startAt, new Date("2027-04-03T17:00:00+02:00").toISOString());
+});
+
+test("one alert mail lists every copy in Dutch time", async () => {
+  const vacancy = await publishVacancy(client, WINTER_EVENING);
+  await server.waitForDeliveries();
+  const locum = await server.createLocum();
+
+  await requestRepeat(vacancy, { dates: ["2027-03-27", "2027-04-03"] });
+  await server.waitForDeliveries();
+
+  const mails = server.inbox.listMailsTo(locum.email);
+  assert.equal(mails.length, 1);
+  assert.match(mails[0].text, /Sat 27 Mar, 17:00.*Sat 3 Apr, 17:00/s);
 });
 
 test("copies on the nights of a clock change pay for the real hours", async () => {
