@@ -1,11 +1,25 @@
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from "@aflos/rules/limits";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import * as crashlytics from "@react-native-firebase/crashlytics";
+import { act, screen } from "@testing-library/react-native";
+import Constants from "expo-constants";
 import { openAuthSessionAsync } from "expo-web-browser";
+import { createAccountStore } from "@/contexts/accountStores";
+import { signOut } from "@/contexts/sessionLifecycle";
+import { serializeQueryCache } from "@/services/queryPersistence";
+import { translator } from "@/services/translator";
+import { createFormats } from "@/utils/formats";
+import { createPhoneCrashReporter } from "../../mobile/adapters/phoneCrashReporter.js";
 import { createFakeApi } from "./fake-api/create-fake-api.js";
 import { buildAccount, buildVacancy } from "./fake-api/records.js";
 import { advanceTime, openLink, renderApp } from "./support/render-app.jsx";
 import { findTab, pressButton, submitSignIn } from "./support/user-actions.js";
+
+jest.mock("expo-constants", () => ({ expoConfig: {} }));
+jest.mock("@react-native-firebase/crashlytics", () => ({
+  getCrashlytics: jest.fn(() => "instance"),
+  setUserId: jest.fn(),
+}));
 
 const locum = buildAccount();
 const otherLocum = buildAccount({ id: "3", email: "youssef@example.test" });
@@ -117,4 +131,89 @@ test("opened offline, the app shows the cached feed and recovers by itself", asy
   api.clearFailure();
   await advanceTime(4 * SECOND_MS);
   expect(screen.queryByText("Offline")).toBeNull();
+});
+
+describe("account stores", () => {
+  const useNoteStore = createAccountStore("note", () => ({ note: "" }));
+
+  async function expireSessionWithNote() {
+    const { api, restartApp } = await renderApp({ api: createApi(), link: "settings/about" });
+    await screen.findByLabelText("Back");
+    useNoteStore.setState({ note: "unsent" });
+    api.failWith(401);
+    await restartApp();
+    await screen.findByText(/You were signed out/);
+    api.clearFailure();
+    await restartApp();
+  }
+
+  test.each([
+    ["are kept after a 401 for the same account", locum, "unsent"],
+    ["are cleared when another account signs in", otherLocum, ""],
+  ])("%s", async (_title, account, expectedNote) => {
+    await expireSessionWithNote();
+    await submitSignIn(account);
+    await screen.findByText(vacancy.practiceName);
+    expect(useNoteStore.getState().note).toBe(expectedNote);
+  });
+});
+
+describe("phone adapters", () => {
+  test("Dutch time, amounts and plurals are right on Hermes' Intl", () => {
+    const formats = createFormats({
+      t: translator.getFixedT("nl"),
+      language: "nl",
+      now: new Date(),
+    });
+    // Summer time starts during this shift.
+    const shift = {
+      startAt: "2027-03-27T22:00:00Z",
+      endAt: "2027-03-28T06:00:00Z",
+      ratePerHour: 140.53,
+    };
+    expect(formats.formatShiftPeriod(shift)).toBe("za 27 mrt, 23:00 – zo 08:00");
+    expect(formats.formatTotalPay(shift)).toBe("€\u00a01.124,24");
+    expect(formats.formatTimeAgo("2027-01-08T10:59:00Z")).toBe("1 minuut geleden");
+    expect(formats.formatTimeAgo("2027-01-06T22:30:00Z")).toBe("2 dagen geleden");
+    expect(formats.formatTimeAgo("2027-01-06T23:30:00Z")).toBe("gisteren");
+  });
+
+  test("Crashlytics gets the user's id until sign-out", async () => {
+    Constants.expoConfig.extra = { hasFirebase: true };
+    const { services } = await renderApp({
+      services: { crashReporter: createPhoneCrashReporter() },
+    });
+    await screen.findByText("No matching vacancies");
+    expect(crashlytics.setUserId).toHaveBeenLastCalledWith("instance", locum.id);
+
+    await act(() => signOut(services.secureStore));
+    expect(crashlytics.setUserId).toHaveBeenLastCalledWith("instance", "");
+  });
+
+  test("a build without Google's service files does not start Crashlytics", () => {
+    Constants.expoConfig.extra = { hasFirebase: false };
+    createPhoneCrashReporter().setUserId(locum.id);
+    expect(crashlytics.getCrashlytics).not.toHaveBeenCalled();
+  });
+});
+
+describe("the persisted cache", () => {
+  function listPersistedQueries(queries) {
+    return JSON.parse(serializeQueryCache({ clientState: { queries } })).clientState.queries;
+  }
+
+  test("keeps a list's first three pages", () => {
+    const data = { pages: ["a", "b", "c", "d"], pageParams: [null, 1, 2, 3] };
+    const [query] = listPersistedQueries([{ state: { data } }]);
+    expect(query.state.data).toEqual({ pages: ["a", "b", "c"], pageParams: [null, 1, 2] });
+  });
+
+  test("drops the oldest records, and not a list, when it is full", () => {
+    const list = { state: { dataUpdatedAt: 0, data: { pages: [], pageParams: [] } } };
+    const records = [1, 2, 3].map((dataUpdatedAt) => ({
+      state: { dataUpdatedAt, data: "x".repeat(250_000) },
+    }));
+    const persisted = listPersistedQueries([...records, list]);
+    expect(persisted.map(({ state }) => state.dataUpdatedAt)).toEqual([0, 3, 2]);
+  });
 });

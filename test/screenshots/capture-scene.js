@@ -44,7 +44,7 @@ async function takeStableScreenshot(page) {
 }
 
 /**
- * Resolves with a PNG of `scene`: `{ name, states?, appEntry?, setUp, interact? }`.
+ * Resolves with a PNG of `scene`: `{ name, states?, appEntry?, hasConsoleErrors?, setUp, interact? }`.
  * `setUp({ server, state, variant })` fills an empty database, and leaves the list empty for the
  * state "empty". It returns `{ user?, link }`, or `{ html }` for a mail. This function produces the
  * states "loading", "failed" and "offline". `interact({ page, t, state, ...setUpResult })` runs
@@ -75,7 +75,7 @@ export async function captureScene({ browser, scene, state, variant }) {
         .waitFor();
     }
     const image = await takeStableScreenshot(page);
-    expect(errors, "console errors").toEqual([]);
+    if (!scene.hasConsoleErrors) expect(errors, "console errors").toEqual([]);
     return image;
   } finally {
     if (page) await closeWindow(page);

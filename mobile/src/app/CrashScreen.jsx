@@ -34,6 +34,6 @@ export function RouteCrashScreen({ onRetry }) {
     onRetry();
   }
 
-  const header = <Header leading={route.name in STACK_ROUTES ? "back" : undefined} />;
+  const header = <Header title="Aflos" leading={route.name in STACK_ROUTES ? "back" : undefined} />;
   return <CrashScreen header={header} onRetry={retryWithFreshData} />;
 }

@@ -18,6 +18,7 @@ export const test = baseTest.extend({
   },
 
   /** The console errors so far. A test that expects some removes them. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   consoleErrors: ({}, provide) => provide([]),
 
   /**

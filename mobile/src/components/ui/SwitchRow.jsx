@@ -13,7 +13,7 @@ export function SwitchRow({ icon, label, description, value, onChange, disabled 
         {description ? <Text variant="detail">{description}</Text> : null}
       </View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
