@@ -14,8 +14,8 @@ function listCardLines({ title, subtitle, amount, amountDetail, rows }) {
   return [
     title,
     subtitle,
-    [amount, amountDetail].filter(Boolean).join(" · "),
     ...rows.map((row) => (row.url ? formatLink(row) : row.label)),
+    [amount, amountDetail].filter(Boolean).join(" · "),
   ];
 }
 
