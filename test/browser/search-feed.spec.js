@@ -130,13 +130,18 @@ test("a failed load offers Retry instead of the empty state", async ({ server, o
   await expect(page.getByText("No matching vacancies")).toHaveCount(0);
 });
 
-test("Refresh removes a vacancy that was closed", async ({ server, openApp }) => {
-  const client = await server.createClient();
-  const [closedId] = await insertNumberedVacancies(server, client, 2);
-  const page = await openApp(await server.createLocum(), "feed");
-  await expect(getCards(page)).toHaveCount(2);
+for (const [role, name] of [
+  ["button", "Refresh"],
+  ["tab", "Feed"],
+]) {
+  test(`the ${name} ${role} removes a vacancy that was closed`, async ({ server, openApp }) => {
+    const client = await server.createClient();
+    const [closedId] = await insertNumberedVacancies(server, client, 2);
+    const page = await openApp(await server.createLocum(), "feed");
+    await expect(getCards(page)).toHaveCount(2);
 
-  await client.api.patch(`/vacancies/${closedId}`, { status: "closed" });
-  await page.getByRole("button", { name: "Refresh" }).click();
-  await expect.poll(() => listCardRates(page)).toEqual([102]);
-});
+    await client.api.patch(`/vacancies/${closedId}`, { status: "closed" });
+    await page.getByRole(role, { name }).click();
+    await expect.poll(() => listCardRates(page)).toEqual([102]);
+  });
+}

@@ -12,14 +12,14 @@ import { useStableFeedItems } from "./useStableFeedItems";
 export const FEED_QUERY_KEY = ["vacancies", "feed"];
 
 function useWishes() {
-  const { data: preferences } = usePreferences();
-  return preferences && pickWishes(preferences);
+  const { data: preferences, refetch } = usePreferences();
+  return { wishes: preferences && pickWishes(preferences), refetchWishes: refetch };
 }
 
 /** Returns a text that changes with the wishes or the home, either of which makes another feed. */
 export function useFeedIdentity() {
   const { homeLat, homeLng } = useAccount();
-  return JSON.stringify([useWishes(), homeLat, homeLng]);
+  return JSON.stringify([useWishes().wishes, homeLat, homeLng]);
 }
 
 function useTabPress(listener) {
@@ -30,7 +30,7 @@ function useTabPress(listener) {
 
 export function useFeed() {
   const [isScrolled, setIsScrolled] = useState(false);
-  const wishes = useWishes();
+  const { wishes, refetchWishes } = useWishes();
   const query = usePagedQuery({
     queryKey: FEED_QUERY_KEY,
     path: "/vacancies",
@@ -47,6 +47,7 @@ export function useFeed() {
   const loadedCount = query.data && query.items.length;
 
   async function refetchAndShow() {
+    refetchWishes();
     if (counts.isEnabled) counts.refetch();
     const result = await query.refetch();
     showLatest();

@@ -16,13 +16,19 @@ function countVacancies({ state: { vacancies } }) {
   return { total: vacancies.length, byType: Object.fromEntries(counts) };
 }
 
+// Filters are ignored: the match rule is tested on the real server.
+const vacancyList = {
+  response: createPageSchema(listedVacancySchema),
+  handle: ({ state }) => buildPage(state.vacancies.map(toListedVacancy)),
+};
+
 export const searchRoutes = [
   {
     route: "GET /vacancies",
     matchesQuery: (query) => query.matching === "me",
-    response: createPageSchema(listedVacancySchema),
-    handle: ({ state }) => buildPage(state.vacancies.map(toListedVacancy)),
+    ...vacancyList,
   },
+  { route: "GET /vacancies/search", ...vacancyList },
   { route: "GET /vacancies/counts", response: vacancyCountsSchema, handle: countVacancies },
   {
     route: "GET /vacancies/suggestions",

@@ -10,7 +10,9 @@ import { ChipRow } from "./ChipRow";
 export function WishesSummary({ wishes, onEdit }) {
   const { t } = useTranslation();
   const { abbreviateTypes, listWishLimits } = useFilterLabels();
-  const labels = wishes ? [abbreviateTypes(wishes.types), ...listWishLimits(wishes)] : [];
+  const labels = wishes
+    ? [abbreviateTypes(wishes.types), ...listWishLimits(wishes)]
+    : [t("wishes.title")];
   return (
     <View className="-ml-4 -mr-2.5 flex-row items-center">
       <ChipRow className="flex-1">
