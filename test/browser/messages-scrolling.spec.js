@@ -19,6 +19,8 @@ test("older messages load upward without a jump", async ({ server, openApp }) =>
   const { client, path } = await createLongThread(server, MESSAGE_COUNT);
   const page = await openApp(client, `.${path}`);
   await expect(getMessage(page, MESSAGE_COUNT)).toBeInViewport({ ratio: 1 });
+  // FlashList repeats its initial scroll until one of its timers has fired.
+  await page.clock.runFor(1000);
   const olderPageRequest = new Promise((resolve) => page.route(/after=10&/, resolve));
   const oldestLoadedMessage = getMessage(page, 61);
 

@@ -20,7 +20,8 @@ export function useReadMarks({ id, readSeq }, isEnabled) {
     scope: { id: `read-${id}` },
     mutationFn: (seq) => api.post(`/conversations/${id}/read`, { seq }),
     retry: (failureCount, error) => error.status >= 500 && failureCount < MAX_RETRY_COUNT,
-    onSuccess: (readState) => receiveOwnReadMark(queryClient, { conversationId: id, seq: readState.readSeq }),
+    onSuccess: (readState) =>
+      receiveOwnReadMark(queryClient, { conversationId: id, seq: readState.readSeq }),
   });
 
   const shouldMark = isEnabled && isVisible && isOnline && viewedSeq > readSeq;

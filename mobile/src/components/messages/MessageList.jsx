@@ -85,7 +85,7 @@ export function MessageList({ conversation, thread }) {
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
       />
-      {thread.hasOlderFailed && (
+      {thread.hasOlderFailed && !isAtEnd && (
         <Button
           size="small"
           variant="secondary"
