@@ -38,6 +38,7 @@ const LONGEST_PHRASES_FIRST = [...CANONICAL_WORDS.keys()].sort(
 const SYNONYM_PATTERN = new RegExp(`\\b(?:${LONGEST_PHRASES_FIRST.join("|")})(?= )`, "g");
 
 const ALPHABET = [..."abcdefghijklmnopqrstuvwxz"];
+const STREET_ENDING = /(?:straat|laan|weg|plein)$/;
 const TYPO_KEY_LENGTH_RANGE = { min: 4, max: 32 };
 
 export function splitIntoWords(text) {
@@ -74,8 +75,10 @@ export function listTypoCorrections(key) {
   const { min, max } = TYPO_KEY_LENGTH_RANGE;
   if (key.length < min || key.length > max || /\d/.test(key)) return [];
 
+  // An intact ending holds no typo.
+  const stemLength = key.replace(STREET_ENDING, "").length;
   const corrections = new Set();
-  for (let index = 0; index <= key.length; index += 1) {
+  for (let index = 0; index <= stemLength; index += 1) {
     const head = key.slice(0, index);
     const tail = key.slice(index);
     corrections.add(head + tail.slice(1));

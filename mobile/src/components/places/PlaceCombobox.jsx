@@ -9,16 +9,11 @@ import { TextField } from "@/components/ui/TextField";
 import { useActiveOption } from "@/hooks/useActiveOption";
 import { getOptionId, PlaceOptionList } from "./PlaceOptionList";
 
-function toSuggestionOption(place, onSelectPlace) {
-  const isProvinceInText = place.text.endsWith(`(${place.province})`);
-  return {
-    key: place.text,
-    icon: MapPinIcon,
-    title: place.text,
-    detail: [place.postcode, !isProvinceInText && place.province].filter(Boolean).join(" · "),
-    isApproximate: place.approximate,
-    onSelect: () => onSelectPlace(place),
-  };
+function describePlace({ text, postcode, province, approximate }, t) {
+  const isProvinceInText = text.endsWith(`(${province})`);
+  return [postcode, !isProvinceInText && province, approximate && t("placeField.approximate")]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 /** Enter also closes a phone's keyboard, so it must not accept a guess such as Druten for Drunen. */
@@ -59,10 +54,15 @@ export function PlaceCombobox({
   children,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const listId = useId();
-  const suggestionOptions = suggestions.places.map((place) =>
-    toSuggestionOption(place, onSelectPlace),
-  );
+  const suggestionOptions = suggestions.places.map((place) => ({
+    key: place.text,
+    icon: MapPinIcon,
+    title: place.text,
+    detail: describePlace(place, t),
+    onSelect: () => onSelectPlace(place),
+  }));
   const sections = [
     ...sectionsBefore,
     { key: "suggestions", options: suggestionOptions },

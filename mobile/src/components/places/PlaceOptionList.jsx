@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Platform, Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
-import { Pill } from "@/components/ui/Pill";
 import { Spinner } from "@/components/ui/Spinner";
 import { Text } from "@/components/ui/Text";
 import { joinClasses } from "@/utils/joinClasses";
@@ -17,8 +16,7 @@ export function getOptionId(listId, option) {
 }
 
 function PlaceOption({ id, option, isActive }) {
-  const { t } = useTranslation();
-  const { icon, title, detail, isApproximate, isLoading, onSelect } = option;
+  const { icon, title, detail, isLoading, onSelect } = option;
   return (
     <Pressable
       id={id}
@@ -36,12 +34,7 @@ function PlaceOption({ id, option, isActive }) {
       {isLoading ? <Spinner aria-hidden color="muted" /> : <Icon icon={icon} color="muted" />}
       <View className="flex-1 gap-0.5">
         <Text variant="label">{title}</Text>
-        {Boolean(detail || isApproximate) && (
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            {detail ? <Text variant="detail">{detail}</Text> : null}
-            {isApproximate && <Pill tint="amber" label={t("placeField.approximate")} />}
-          </View>
-        )}
+        {detail ? <Text variant="detail">{detail}</Text> : null}
       </View>
     </Pressable>
   );
