@@ -4,6 +4,7 @@ import {
   profileSchema,
 } from "@aflos/rules/schemas/accounts";
 import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -87,6 +88,7 @@ export function useDeletionForm() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const signOut = useSignOut();
+  const deletion = useMutation({ mutationFn: deleteAccount });
   const form = useSchemaForm(accountDeletionSchema, { defaultValues: { password: "" } });
 
   async function confirmDeletion({ password }) {
@@ -99,7 +101,7 @@ export function useDeletionForm() {
     });
     if (!isConfirmed) return;
     try {
-      await deleteAccount({ password });
+      await deletion.mutateAsync({ password });
       await signOut();
       showToast(t("deleteAccount.deleted"));
     } catch (error) {
@@ -107,10 +109,9 @@ export function useDeletionForm() {
     }
   }
 
-  const { control, formState } = form;
   return {
-    control,
-    isSubmitting: formState.isSubmitting,
+    control: form.control,
+    isDeleting: deletion.isPending,
     submit: form.handleSubmit(confirmDeletion),
   };
 }

@@ -1,6 +1,5 @@
 import { dataExportSchema, deletionPreviewSchema } from "@aflos/rules/schemas/account-data";
 import { accessTokenSchema, accountSchema } from "@aflos/rules/schemas/accounts";
-import { calendarLinkSchema } from "@aflos/rules/schemas/responses";
 import { getAccessToken, PASSWORD, Refusal } from "./records.js";
 
 export const accountRoutes = [
@@ -16,7 +15,6 @@ export const accountRoutes = [
     },
   },
   { route: "POST /auth/sign-out", handle() {} },
-  { route: "GET /calendar-link", response: calendarLinkSchema, handle: () => ({ url: null }) },
   { route: "GET /account", response: accountSchema, handle: ({ user }) => user },
   {
     route: "PATCH /account",

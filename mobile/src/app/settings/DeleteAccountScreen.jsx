@@ -13,12 +13,12 @@ import { useDeletionForm } from "@/hooks/useAccountForms";
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const preview = useDeletionPreview();
-  const { control, isSubmitting, submit } = useDeletionForm();
+  const { control, isDeleting, submit } = useDeletionForm();
   const deleteButton = (
     <Button
       variant="danger"
       label={t("deleteAccount.submit")}
-      isLoading={isSubmitting}
+      isLoading={isDeleting}
       onPress={submit}
     />
   );
