@@ -48,7 +48,9 @@ test("typed text survives a failure, a closed sheet and Use my last message", as
 
 test("a rate cut while the sheet is open is shown before sending", async ({ server, openApp }) => {
   const { client, locum, vacancy } = await createShift(server);
-  const page = await openApp(locum, `vacancies/${vacancy.id}`);
+  // Small enough that the sheet has to scroll.
+  const viewport = { width: 320, height: 480 };
+  const page = await openApp(locum, `vacancies/${vacancy.id}`, { viewport });
   await writeResponse(page, MESSAGE);
 
   await client.api.patch(`/vacancies/${vacancy.id}`, { ratePerHour: 120 });

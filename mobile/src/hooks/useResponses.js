@@ -12,14 +12,20 @@ export function useResponseSummary() {
   });
 }
 
-/** `filter` is one of RESPONSE_FILTERS. Refetching `query` also refetches `summary`. */
-export function useOwnResponses(filter) {
-  const summaryQuery = useResponseSummary();
-  const listQuery = usePagedQuery({
+function useFilteredResponses(filter) {
+  return usePagedQuery({
     queryKey: ["responses", "own", filter],
     path: "/responses",
     params: { filter },
   });
+}
+
+/** `filter` is one of RESPONSE_FILTERS. Refetching `query` also refetches `summary`. */
+export function useOwnResponses(filter) {
+  const summaryQuery = useResponseSummary();
+  const listQuery = useFilteredResponses(filter);
+  // Always loaded, so that upcoming bookings can be read offline.
+  useFilteredResponses("accepted");
 
   function refetch() {
     summaryQuery.refetch();
