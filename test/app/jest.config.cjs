@@ -20,7 +20,7 @@ process.env.EXPO_PUBLIC_API_URL = "https://aflos.example.test";
 function createProject(platform) {
   const babelOptions = {
     configFile: path.join(ROOT_DIRECTORY, "mobile/babel.config.js"),
-    caller: { name: "metro", bundler: "jest", platform },
+    caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
   };
   return {
     preset: `jest-expo/${platform}`,

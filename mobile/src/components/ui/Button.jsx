@@ -9,7 +9,6 @@ const VARIANTS = {
   secondary: { classes: "border border-track bg-card", color: "foreground" },
   danger: { classes: "bg-danger", color: "onDanger" },
   ghost: { classes: "", color: "foreground" },
-  dangerGhost: { classes: "", color: "error" },
   header: { classes: "", color: "onHeader" },
 };
 

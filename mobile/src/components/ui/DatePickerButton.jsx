@@ -2,9 +2,10 @@ import { toDutchWallTime } from "@aflos/rules/time";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, Pressable, View } from "react-native";
+import { Platform, View } from "react-native";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
+import { PickerTrigger } from "./PickerTrigger";
 
 // The pickers run in UTC, where every wall time exists once, so the phone's zone has no effect.
 const PICKER_TIME_ZONE = "UTC";
@@ -65,7 +66,6 @@ export function DatePickerButton({
   }
 
   function openPicker() {
-    Keyboard.dismiss();
     const preferredDate = toPickerDate(value || initialValue || toDutchWallTime(new Date()));
     const initialDate = minimumDate > preferredDate ? minimumDate : preferredDate;
     if (Platform.OS === "ios") setIosDate(initialDate);
@@ -74,16 +74,9 @@ export function DatePickerButton({
 
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={label}
-        aria-valuetext={valueText}
-        disabled={disabled}
-        onPress={openPicker}
-        className="shrink active:opacity-70"
-      >
+      <PickerTrigger label={label} valueText={valueText} disabled={disabled} onOpen={openPicker}>
         {children}
-      </Pressable>
+      </PickerTrigger>
       {iosDate && (
         <Dialog
           title={label}

@@ -1,13 +1,14 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useColors } from "@/hooks/useColors";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Field, FieldBox } from "./Field";
 import { Icon } from "./Icon";
 import { ChevronDownIcon } from "./icons";
+import { PickerTrigger } from "./PickerTrigger";
 import { Text } from "./Text";
 
 const styles = StyleSheet.create({
@@ -26,7 +27,6 @@ function WheelPicker({ label, value, valueText, options, disabled, onChange, chi
   const [wheelValue, setWheelValue] = useState(null);
 
   function openWheel() {
-    Keyboard.dismiss();
     setWheelValue(value ?? options[0].value);
   }
 
@@ -37,16 +37,9 @@ function WheelPicker({ label, value, valueText, options, disabled, onChange, chi
 
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={label}
-        aria-valuetext={valueText}
-        disabled={disabled}
-        onPress={openWheel}
-        className="active:opacity-70"
-      >
+      <PickerTrigger label={label} valueText={valueText} disabled={disabled} onOpen={openWheel}>
         {children}
-      </Pressable>
+      </PickerTrigger>
       {wheelValue !== null && (
         <Dialog
           title={label}
