@@ -8,8 +8,8 @@ const { version } = require("./package.json");
 const BRAND_COLOR = COLORS.light.header;
 
 const LOCATION_PURPOSE = {
-  en: "Aflos uses your location once, to set your home and show how far away shifts are.",
-  nl: "Aflos gebruikt je locatie eenmalig, om je thuislocatie in te stellen en de afstand tot diensten te tonen.",
+  en: "Aflos uses your location only when you ask it to fill in your home or the place of a shift.",
+  nl: "Aflos gebruikt je locatie alleen als je daarmee je thuislocatie of de plaats van een dienst invult.",
 };
 
 module.exports = ({ projectRoot }) => {
