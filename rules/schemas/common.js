@@ -3,6 +3,7 @@ import { hasWholeCents } from "../money.js";
 import { countCharacters, isStorableText } from "../text.js";
 
 const YEAR_RANGE = { min: 2000, max: 2099 };
+const MIN_NONZERO_DEGREES = 1e-9;
 
 /** Returns refinement options whose sentence is the text `validation.<key>`. */
 export function failWith(key, params) {
@@ -51,6 +52,15 @@ export function createEurosSchema(range) {
     .meta({ minimum: range.min, maximum: range.max });
 }
 
+// A tiny value becomes 0, because PostgreSQL's radians() raises an error on underflow.
+function createDegreesSchema(maxDegrees) {
+  return z
+    .number()
+    .min(-maxDegrees)
+    .max(maxDegrees)
+    .overwrite((degrees) => (Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees));
+}
+
 /** Wraps `numberSchema` for a query parameter, which arrives as text. */
 export function createQueryNumberSchema(numberSchema) {
   return z
@@ -67,16 +77,18 @@ export function createPageSchema(itemSchema) {
 // At most 18 digits, so that every id fits PostgreSQL's bigint.
 export const idSchema = z.string().regex(/^[1-9]\d{0,17}$/);
 
+// Parses to UTC, because ISO 8601 allows larger offsets and more decimals than PostgreSQL does.
 export const instantSchema = z.iso
   .datetime({ offset: true, ...failWith("instant") })
+  .overwrite((text) => new Date(text).toISOString())
   .refine(hasSupportedYear, failWith("yearRange", YEAR_RANGE));
 
 export const calendarDateSchema = z.iso
   .date(failWith("calendarDate"))
   .refine(hasSupportedYear, failWith("yearRange", YEAR_RANGE));
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+export const latitudeSchema = createDegreesSchema(90);
+export const longitudeSchema = createDegreesSchema(180);
 export const versionSchema = z.int32().min(1);
 
 export const errorSchema = z.strictObject({

@@ -51,7 +51,7 @@ export async function insertVacancies(db, { clientId, postings, now }) {
        explanation text
      )
      RETURNING id`,
-    [clientId, now, JSON.stringify(postings.map(withUtcPeriod))],
+    [clientId, now, JSON.stringify(postings)],
   );
   return rows.map((row) => row.id);
 }
@@ -71,8 +71,8 @@ export function updateVacancyFields(db, vacancy, now) {
       vacancy.locationText,
       vacancy.lat,
       vacancy.lng,
-      new Date(vacancy.startAt),
-      new Date(vacancy.endAt),
+      vacancy.startAt,
+      vacancy.endAt,
       vacancy.ratePerHour,
       vacancy.positions,
       vacancy.explanation,
@@ -119,9 +119,4 @@ export function reserveIdempotencyKey(db, userId, key) {
      RETURNING record_ids`,
     [userId, key],
   );
-}
-
-// ISO 8601 allows larger offsets than PostgreSQL parses.
-function withUtcPeriod(posting) {
-  return { ...posting, startAt: new Date(posting.startAt), endAt: new Date(posting.endAt) };
 }
