@@ -1,8 +1,8 @@
 -- A deleted account keeps its row, emptied, so that its messages and bookings keep a reference.
 CREATE TABLE users (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  auth_subject uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
-  email text UNIQUE CHECK (email = lower(email)),
+  auth_subject uuid NOT NULL DEFAULT gen_random_uuid(),
+  email text CHECK (email = lower(email)),
   password_hash text,
   display_name text CHECK (char_length(display_name) BETWEEN 1 AND 100),
   roles text[] NOT NULL CHECK (roles <@ ARRAY['locum', 'client']),
@@ -28,6 +28,11 @@ CREATE TABLE users (
     ) = 0
   )
 );
+
+-- Partial, because changing a column of a full unique index waits for foreign-key locks on the row.
+-- A deletion would then deadlock with a request that holds such a lock and waits for that deletion.
+CREATE UNIQUE INDEX users_email_key ON users (email) WHERE email IS NOT NULL;
+CREATE UNIQUE INDEX users_auth_subject_key ON users (auth_subject) WHERE deleted_at IS NULL;
 
 CREATE TABLE access_tokens (
   token_hash bytea PRIMARY KEY,

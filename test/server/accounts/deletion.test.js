@@ -101,17 +101,21 @@ async function countLockWaiters() {
   return waiters.length;
 }
 
-/** Holds the row of `user` until each request, sent in order, is waiting. Resolves with their statuses. */
-async function raceOnUserRow(user, requestSenders) {
+/** Holds a lock until each request, sent in order, is waiting. Resolves with their statuses. */
+async function raceOnLock(lockSql, user, requestSenders) {
   const requests = [];
   await server.db.runTransaction(async (transaction) => {
-    await transaction.execute("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [user.id]);
+    await transaction.execute(lockSql, [user.id]);
     for (const sendRequest of requestSenders) {
       requests.push(sendRequest());
       await waitUntil(async () => (await countLockWaiters()) >= requests.length);
     }
   });
   return (await Promise.all(requests)).map(({ status }) => status);
+}
+
+function raceOnUserRow(user, requestSenders) {
+  return raceOnLock("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", user, requestSenders);
 }
 
 const publish = (client) => client.api.request("POST", "/vacancies", buildVacancyInput());
@@ -136,6 +140,16 @@ test("a publication just behind the deletion is refused", async () => {
   const statuses = await raceOnUserRow(client, [
     () => deleteAccount(client),
     () => publish(client),
+  ]);
+  assert.deepEqual(statuses, [204, 401]);
+});
+
+test("a publication with an Idempotency-Key does not deadlock with a running deletion", async () => {
+  const client = await server.createClient();
+  const lockSql = "SELECT FROM access_tokens WHERE user_id = $1 FOR UPDATE";
+  const statuses = await raceOnLock(lockSql, client, [
+    () => deleteAccount(client),
+    () => client.api.request("POST", "/vacancies", buildVacancyInput(), { "Idempotency-Key": "1" }),
   ]);
   assert.deepEqual(statuses, [204, 401]);
 });
