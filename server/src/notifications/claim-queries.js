@@ -1,5 +1,6 @@
 import { buildDistanceSql } from "../vacancies/distance-sql.js";
 import { buildMatchRuleSql } from "../vacancies/match-rule-sql.js";
+import { ACCEPTS_EMAIL_SQL } from "./channel-sql.js";
 
 export const LEASE_SECONDS = 20;
 const LEASE_END_SQL = `now() + interval '${LEASE_SECONDS} seconds'`;
@@ -53,8 +54,8 @@ const CLAIM_DELIVERIES = `
     ))
     RETURNING id, user_id, kind, vacancy_ids, locum_id, conversation_id, attempt_count
   )
-  SELECT claimed.*, users.email, users.language, preferences.notify_email, preferences.notify_push,
-         users.deleted_at IS NULL AND users.suspended_at IS NULL AS is_user_active,
+  SELECT claimed.*, users.email, users.language, users.deleted_at IS NOT NULL AS is_user_deleted,
+         ${ACCEPTS_EMAIL_SQL} AS accepts_email, preferences.notify_push,
          (SELECT display_name FROM users WHERE id = claimed.locum_id) AS locum_name,
          (SELECT confirmed_version < terms_version AND responses.status <> 'accepted'
           FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id

@@ -59,7 +59,7 @@ async function runWithLeases({ db, logger }, deliveries, work) {
 export async function deliverBatch(context, { channel, isAlert, deliveries, signal }) {
   const { isEnabledFor, sendDeliveries } = CHANNELS[channel];
   const isSendable = (delivery) =>
-    delivery.isUserActive && delivery.vacancies.length > 0 && isEnabledFor(delivery);
+    !delivery.isUserDeleted && delivery.vacancies.length > 0 && isEnabledFor(delivery);
   const sendable = deliveries.filter(isSendable);
   const obsolete = deliveries.filter((delivery) => !isSendable(delivery));
 

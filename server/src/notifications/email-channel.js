@@ -99,7 +99,7 @@ function buildMail(context, delivery) {
 }
 
 export const emailChannel = {
-  isEnabledFor: (delivery) => delivery.notifyEmail || isAlwaysMailed(delivery),
+  isEnabledFor: (delivery) => delivery.acceptsEmail || isAlwaysMailed(delivery),
 
   /** Resolves with an outcome for each delivery. */
   sendDeliveries(context, deliveries, signal) {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MINUTE_MS } from "@aflos/rules/limits";
+import { suspendAccount } from "../../../server/src/moderation/suspend-account.js";
 import { enablePush } from "../../support/enable-push.js";
 import { bookLocum, publishVacancy, respondToVacancy } from "../../support/fixtures.js";
 import { startTestServer } from "../../support/test-server.js";
@@ -114,6 +115,22 @@ test("a released booking is mailed to the locum although e-mail is off", async (
     () => client.api.post(`/responses/${booking.id}/release`, { reason: "Roster changed" }),
     [[locum, "Your shift is cancelled", `vacancies/${vacancy.id}`]],
   );
+});
+
+test("a withdrawn booking is mailed to a suspended client", async () => {
+  const { client, locum, vacancy, booking } = await createBookingWithEmailOff();
+  await suspendAccount(server.context, client.id);
+  await assertNotices(
+    () => locum.api.patch(`/responses/${booking.id}`, { status: "withdrawn" }),
+    [[client, "Your locum has withdrawn", `postings/${vacancy.id}`]],
+  );
+});
+
+test("a suspended locum gets no ordinary notice", async () => {
+  const { client, locum, vacancy } = await createPosting();
+  await bookLocum({ client, locum, vacancy });
+  await suspendAccount(server.context, locum.id);
+  await assertNotices(() => client.api.patch(`/vacancies/${vacancy.id}`, { ratePerHour: 150 }), []);
 });
 
 test("a booked locum's account deletion is mailed to the client, without the name", async () => {
