@@ -15,6 +15,11 @@ function listFieldErrors(issue, t) {
   return [[issue.path[0] ?? "body", describeIssue(issue, t)]];
 }
 
+/** Returns an issue for describeIssues whose sentence is the text `validation.<key>`. */
+export function createIssue(field, key, params) {
+  return { path: [field], message: `validation.${key}`, params };
+}
+
 /** Parses `input` and returns `{ data }`, or `{ issues }` for describeIssues. */
 export function validateInput(schema, input) {
   const { data, error } = schema.safeParse(input, { reportInput: true });

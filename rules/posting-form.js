@@ -1,7 +1,7 @@
 // Converts between a posting and its form values: wall times, a typed rate and one location.
-import { describeIssues, validateInput } from "./field-errors.js";
+import { createIssue, describeIssues, validateInput } from "./field-errors.js";
 import { parseEuros } from "./money.js";
-import { createIssue, findBookingConflict, listPeriodIssues } from "./postings.js";
+import { findBookingConflict, listPeriodIssues } from "./postings.js";
 import { postingInputSchema } from "./schemas/postings.js";
 import { parseDutchWallTime, toDutchWallTime } from "./time.js";
 

@@ -1,4 +1,5 @@
 // Rules of posting that depend on several fields, the time or the stored vacancy.
+import { createIssue } from "./field-errors.js";
 import { HOUR_MS, MAX_SHIFT_HOURS, MINUTE_MS } from "./limits.js";
 import { getDurationMs, hasEnded } from "./time.js";
 
@@ -9,11 +10,6 @@ const INSTANT_FIELDS = ["startAt", "endAt"];
 const LOCKABLE_FIELDS = ["type", "locationText", "lat", "lng", ...INSTANT_FIELDS];
 const POSTING_FIELDS = [...LOCKABLE_FIELDS, "ratePerHour", "positions", "explanation"];
 const LOCUM_COUNT_STEP = 10;
-
-/** Returns an issue for describeIssues whose sentence is the text `validation.<key>`. */
-export function createIssue(field, key, params) {
-  return { path: [field], message: `validation.${key}`, params };
-}
 
 export function pickPostingFields(vacancy) {
   return Object.fromEntries(POSTING_FIELDS.map((field) => [field, vacancy[field]]));

@@ -1,5 +1,6 @@
+import { createIssue } from "./field-errors.js";
 import { formatCalendarDate } from "./formats.js";
-import { createIssue, listPeriodIssues } from "./postings.js";
+import { listPeriodIssues } from "./postings.js";
 import {
   addCalendarDays,
   countCalendarDays,

@@ -3,7 +3,13 @@ import { VACANCY_TYPES } from "../enums.js";
 import { DISTANCE_FILTER_RANGE, POSITIONS_RANGE, RATE_FILTER_RANGE } from "../limits.js";
 import { parseEuros } from "../money.js";
 import { hasOrderedDates } from "../search-filters.js";
-import { calendarDateSchema, createEurosSchema, createIntegerSchema, failWith } from "./common.js";
+import {
+  calendarDateSchema,
+  createEurosSchema,
+  createIntegerSchema,
+  failWith,
+  idSchema,
+} from "./common.js";
 import { vacancyTypeSchema } from "./vacancies.js";
 
 export const wishesSchema = z.strictObject({
@@ -58,6 +64,7 @@ export const filterFormSchema = filtersSchema
   .check(orderedDatesCheck);
 
 export const preferencesSchema = wishesSchema.extend({
+  userId: idSchema,
   notifyEmail: z.boolean(),
   notifyPush: z.boolean(),
 });

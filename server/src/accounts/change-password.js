@@ -1,5 +1,5 @@
+import { createFieldError } from "../http/parse-input.js";
 import { revokeUserTokens } from "./access-tokens.js";
-import { createFieldError } from "./field-error.js";
 import { hashPassword, requireOwnPassword } from "./passwords.js";
 import { lockUnchangedCredentials, savePasswordHash } from "./queries.js";
 

@@ -1,7 +1,7 @@
 import { createHmac, randomInt } from "node:crypto";
 import { CODE_LENGTH, CODE_LIFETIME_MS, MAX_ATTEMPTS_PER_CODE } from "@aflos/rules/limits";
+import { createFieldError } from "../http/parse-input.js";
 import { generateToken, hashToken } from "./access-tokens.js";
-import { createFieldError } from "./field-error.js";
 import { findCredentialsByEmail } from "./queries.js";
 import { consumeAttempt } from "./rate-limits.js";
 import { sendVerificationMail } from "./verification-mail.js";

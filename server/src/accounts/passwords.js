@@ -1,5 +1,5 @@
 import { hash, verify } from "@node-rs/argon2";
-import { createFieldError } from "./field-error.js";
+import { createFieldError } from "../http/parse-input.js";
 import { requireAccount } from "./lock-caller.js";
 import { findCredentialsById } from "./queries.js";
 import { consumeAttempt } from "./rate-limits.js";

@@ -1,6 +1,6 @@
+import { createFieldError } from "../http/parse-input.js";
 import { revokeUserTokens } from "./access-tokens.js";
 import { createVerification, redeemCode } from "./email-verification.js";
-import { createFieldError } from "./field-error.js";
 import { hashPassword } from "./passwords.js";
 import { savePasswordHash } from "./queries.js";
 import { clearAccountAttempts } from "./rate-limits.js";

@@ -1,5 +1,5 @@
+import { createFieldError } from "../http/parse-input.js";
 import { createVerification, redeemCode } from "./email-verification.js";
-import { createFieldError } from "./field-error.js";
 import { hashPassword } from "./passwords.js";
 import { insertUser } from "./queries.js";
 import { insertUnconfirmedSignUp, insertVerification } from "./verification-queries.js";

@@ -1,8 +1,8 @@
 import { CODE_LIFETIME_MS, MINUTE_MS } from "@aflos/rules/limits";
 import { ApiError } from "../http/api-error.js";
+import { createFieldError } from "../http/parse-input.js";
 import { sendMail } from "../mail/send-mail.js";
 import { getTranslate } from "../texts.js";
-import { createFieldError } from "./field-error.js";
 
 const ALTERNATIVE_PAGE_BY_PURPOSE = { signUp: "/reset-password", passwordReset: "/sign-up" };
 

@@ -1,7 +1,6 @@
-import { newConversationSchema } from "@aflos/rules/schemas/messages";
 import { requireRole } from "../accounts/authenticate.js";
 import { ApiError, requireFound } from "../http/api-error.js";
-import { parseInput } from "../http/parse-input.js";
+import { createFieldError } from "../http/parse-input.js";
 import {
   ensureConversation,
   findContactState,
@@ -9,9 +8,9 @@ import {
   findConversationId,
 } from "./conversation-queries.js";
 
-function requireLocumMayStart(caller, { vacancyId, clientId, isBlocked, isRemoved }) {
+function requireLocumMayStart(caller, { clientId, isBlocked, isRemoved }) {
   // On their own posting the caller is the client, for whom locumId is required.
-  if (clientId === caller.id) parseInput(newConversationSchema.required(), { vacancyId });
+  if (clientId === caller.id) throw createFieldError("locumId", "required");
   requireRole(caller, "locum");
   requireFound(!isBlocked);
   if (isRemoved) throw new ApiError(409, "vacancy_unavailable");
@@ -24,7 +23,7 @@ function requireClientMayStart(caller, { clientId, hasResponded }) {
 async function startConversation({ db }, { caller, vacancyId, locumId }) {
   const contact = requireFound(await findContactState(db, { vacancyId, locumId }));
   const requireMayStart = locumId === caller.id ? requireLocumMayStart : requireClientMayStart;
-  requireMayStart(caller, { vacancyId, ...contact });
+  requireMayStart(caller, contact);
   return ensureConversation(db, { vacancyId, locumId, clientId: contact.clientId });
 }
 

@@ -1,5 +1,5 @@
 const PREFERENCE_COLUMNS = `
-  types, max_distance_km, min_rate, date_from, min_positions, notify_email, notify_push`;
+  user_id, types, max_distance_km, min_rate, date_from, min_positions, notify_email, notify_push`;
 
 export function selectPreferences(db, userId) {
   return db.queryRow(`SELECT ${PREFERENCE_COLUMNS} FROM preferences WHERE user_id = $1`, [userId]);

@@ -6,6 +6,7 @@ import {
 } from "@aflos/rules/schemas/search";
 import { listedVacancySchema } from "@aflos/rules/schemas/vacancies";
 import { z } from "zod";
+import { createFieldError } from "../http/parse-input.js";
 import {
   listPostings,
   postingsPageSchema,
@@ -81,6 +82,9 @@ export const searchRoutes = [
     access: "user",
     body: preferencesSchema.partial(),
     response: preferencesSchema,
-    handle: ({ db }, { caller, body }) => updatePreferences(db, caller.id, body),
+    handle({ db }, { caller, body: { userId = caller.id, ...changes } }) {
+      if (userId !== caller.id) throw createFieldError("userId", "invalid");
+      return updatePreferences(db, userId, changes);
+    },
   },
 ];

@@ -5,9 +5,10 @@ import {
   requiresConfirmation,
 } from "@aflos/rules/postings";
 import { ApiError, requireFound } from "../http/api-error.js";
+import { requireNoIssues } from "../http/parse-input.js";
 import { queueNotices } from "../notifications/queue.js";
 import { lockOwnVacancy, updateVacancyFields } from "./queries.js";
-import { requireActive, requireCurrentVersion, requireNoIssues } from "./requirements.js";
+import { requireActive, requireCurrentVersion } from "./requirements.js";
 
 function applyChanges(original, changes) {
   const edited = { ...original, ...changes, version: original.version + 1 };

@@ -4,9 +4,9 @@ import { addCalendarDays, getDutchDayStart, toDutchDate } from "@aflos/rules/tim
 import { lockCaller } from "../accounts/lock-caller.js";
 import { ApiError } from "../http/api-error.js";
 import { runIdempotently } from "../http/idempotency.js";
+import { requireNoIssues } from "../http/parse-input.js";
 import { queueAlertRun } from "../notifications/queue.js";
 import { countPublishedSince, findOwnVacancy, insertVacancies } from "./queries.js";
-import { requireNoIssues } from "./requirements.js";
 
 async function requireDailyAllowance(transaction, { clientId, postingCount, now }) {
   const today = toDutchDate(now);

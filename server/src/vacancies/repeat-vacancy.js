@@ -2,9 +2,10 @@ import { pickPostingFields } from "@aflos/rules/postings";
 import { getRepeatedPeriod, listRepeatIssues } from "@aflos/rules/repeat";
 import { ApiError, requireFound } from "../http/api-error.js";
 import { runIdempotently } from "../http/idempotency.js";
+import { requireNoIssues } from "../http/parse-input.js";
 import { publishVacancies } from "./publish-vacancies.js";
 import { findOwnVacancy, findVacancies } from "./queries.js";
-import { requireCurrentVersion, requireNoIssues } from "./requirements.js";
+import { requireCurrentVersion } from "./requirements.js";
 
 async function publishCopies(
   context,

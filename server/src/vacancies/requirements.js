@@ -1,10 +1,6 @@
 import { isActive } from "@aflos/rules/postings";
 import { ApiError } from "../http/api-error.js";
 
-export function requireNoIssues(issues) {
-  if (issues.length > 0) throw new ApiError(400, "invalid_input", { issues });
-}
-
 export function requireActive(vacancy, now) {
   if (!isActive(vacancy, now)) throw new ApiError(409, "vacancy_unavailable");
 }

@@ -22,6 +22,14 @@ import { findOwnVacancy } from "./queries.js";
 import { repeatVacancy } from "./repeat-vacancy.js";
 import { revokePublishKey } from "./revoke-publish-key.js";
 
+/** Runs `action` in a transaction and resolves with the changed vacancy. */
+function changeVacancy(context, action, request) {
+  return context.db.runTransaction(async (transaction) => {
+    await action(context, transaction, request);
+    return findOwnVacancy(transaction, request, context.clock.now());
+  });
+}
+
 export const vacancyRoutes = [
   {
     method: "post",
@@ -43,12 +51,8 @@ export const vacancyRoutes = [
     body: postingChangesSchema,
     response: vacancySchema,
     handle(context, { caller, params, body: { status, version, ...changes } }) {
-      const target = { vacancyId: params.id, clientId: caller.id };
-      return context.db.runTransaction(async (transaction) => {
-        if (status === "closed") await closeVacancy(context, transaction, target);
-        else await editVacancy(context, transaction, { ...target, version, changes });
-        return findOwnVacancy(transaction, target, context.clock.now());
-      });
+      const request = { vacancyId: params.id, clientId: caller.id, version, changes };
+      return changeVacancy(context, status === "closed" ? closeVacancy : editVacancy, request);
     },
   },
   {
@@ -56,10 +60,9 @@ export const vacancyRoutes = [
     path: "/vacancies/:id",
     summary: "Delete one's own vacancy, unless it has a booking",
     access: "client",
+    response: vacancySchema,
     handle: (context, { caller, params }) =>
-      context.db.runTransaction((transaction) =>
-        deleteVacancy(context, transaction, { vacancyId: params.id, clientId: caller.id }),
-      ),
+      changeVacancy(context, deleteVacancy, { vacancyId: params.id, clientId: caller.id }),
   },
   {
     method: "post",

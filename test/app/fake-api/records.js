@@ -49,7 +49,13 @@ export function buildClientAccount(overrides) {
 }
 
 export function buildPreferences(overrides) {
-  return { ...pickWishes(DEFAULT_FILTERS), notifyEmail: true, notifyPush: false, ...overrides };
+  return {
+    userId: "1",
+    ...pickWishes(DEFAULT_FILTERS),
+    notifyEmail: true,
+    notifyPush: false,
+    ...overrides,
+  };
 }
 
 /** An open vacancy of buildClientAccount. */

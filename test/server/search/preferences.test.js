@@ -13,25 +13,31 @@ const PREFERENCES = {
   notifyPush: true,
 };
 
-let server, api;
+let server, api, userId;
 
 before(async () => (server = await startTestServer()));
-beforeEach(async () => ({ api } = await server.createLocum()));
+beforeEach(async () => ({ api, id: userId } = await server.createLocum()));
 after(() => server.stop());
 
 test("new preferences are the default filters with e-mail on and push off", async () => {
-  const expected = { ...pickWishes(DEFAULT_FILTERS), notifyEmail: true, notifyPush: false };
+  const expected = { userId, ...pickWishes(DEFAULT_FILTERS), notifyEmail: true, notifyPush: false };
   assert.deepEqual(await api.get("/preferences"), expected);
 });
 
 test("saved preferences are read back unchanged", async () => {
   await api.put("/preferences", PREFERENCES);
-  assert.deepEqual(await api.get("/preferences"), PREFERENCES);
+  assert.deepEqual(await api.get("/preferences"), { ...PREFERENCES, userId });
+});
+
+test("a record that was read can be saved again", async () => {
+  const preferences = { ...(await api.get("/preferences")), minRate: 120 };
+  assert.deepEqual(await api.put("/preferences", preferences), preferences);
 });
 
 test("an omitted field keeps its value", async () => {
   await api.put("/preferences", PREFERENCES);
-  assert.deepEqual(await api.put("/preferences", { minRate: 0 }), { ...PREFERENCES, minRate: 0 });
+  const preferences = await api.put("/preferences", { minRate: 0 });
+  assert.deepEqual(preferences, { ...PREFERENCES, userId, minRate: 0 });
 });
 
 test("null clears dateFrom", async () => {
@@ -50,6 +56,7 @@ test("a client can set alert channels", async () => {
 });
 
 for (const [field, value] of [
+  ["userId", "999999"],
   ["types", ["morning"]],
   ["types", "night"],
   ["maxDistanceKm", 201],

@@ -208,6 +208,12 @@ test("a vacancy with a booking cannot be deleted", async () => {
   assert.deepEqual([status, body.error], [422, "posting_has_bookings"]);
 });
 
+test("deleting returns the removed vacancy", async () => {
+  const vacancy = await publishVacancy(client);
+  const { body } = await requestDelete(vacancy);
+  assert.deepEqual([body.id, body.removed], [vacancy.id, true]);
+});
+
 test("a responder sees a deleted vacancy as removed", async () => {
   const vacancy = await publishVacancy(client);
   const locum = await server.createLocum();
