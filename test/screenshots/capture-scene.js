@@ -43,15 +43,27 @@ async function takeStableScreenshot(page) {
   return image;
 }
 
+async function captureViews(page, views) {
+  const screenshots = [];
+  for (const view of views) {
+    await page.setViewportSize(view.viewport);
+    await page.emulateMedia({ colorScheme: view.colorScheme });
+    screenshots.push({ view, image: await takeStableScreenshot(page) });
+  }
+  return screenshots;
+}
+
 /**
- * Resolves with a PNG of `scene`: `{ name, states?, appEntry?, hasConsoleErrors?, setUp, interact? }`.
+ * Resolves with `{ view, image }` for each of `variant.views`.
+ * `scene` is `{ name, states?, appEntry?, hasConsoleErrors?, setUp, interact? }`.
  * `setUp({ server, state, variant })` fills an empty database, and leaves the list empty for the
  * state "empty". It returns `{ user?, link }`, or `{ html }` for a mail. This function produces the
  * states "loading", "failed" and "offline". `interact({ page, t, state, ...setUpResult })` runs
  * once the screen has loaded.
  */
 export async function captureScene({ browser, scene, state, variant }) {
-  const { viewport, colorScheme, language } = variant;
+  const { language, views } = variant;
+  const [{ viewport, colorScheme }] = views;
   const t = getTranslate(language);
   const server = applyVariantToUsers(await startWebServer(scene.appEntry ?? "production"), variant);
   const errors = [];
@@ -74,9 +86,9 @@ export async function captureScene({ browser, scene, state, variant }) {
         .filter({ hasText: t("states.offline") })
         .waitFor();
     }
-    const image = await takeStableScreenshot(page);
+    const screenshots = await captureViews(page, views);
     if (!scene.hasConsoleErrors) expect(errors, "console errors").toEqual([]);
-    return image;
+    return screenshots;
   } finally {
     if (page) await closeWindow(page);
     await server.stop();

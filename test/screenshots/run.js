@@ -1,5 +1,5 @@
-// Usage: npm run screenshots -- [--area a,b] [--scene a,b] [--state a,b] [--variant a,b] [--quick]
-// --quick captures the states other than "loaded" in the light variant only.
+// Usage: npm run screenshots -- [--area a,b] [--scene a,b] [--state a,b] [--view a,b] [--quick]
+// --quick captures the states other than "loaded" in the light view only.
 import { mkdir, readdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -16,7 +16,7 @@ const { values: options } = parseArgs({
     area: { type: "string" },
     scene: { type: "string" },
     state: { type: "string" },
-    variant: { type: "string" },
+    view: { type: "string" },
     quick: { type: "boolean" },
   },
 });
@@ -25,15 +25,18 @@ function isSelected(optionName, value) {
   return options[optionName]?.split(",").includes(value) ?? true;
 }
 
+function listVariants(state) {
+  const isLightOnly = options.quick && state !== "loaded";
+  const isCaptured = ({ name }) => isSelected("view", name) && (name === "light" || !isLightOnly);
+  return VARIANTS.map((variant) => ({ ...variant, views: variant.views.filter(isCaptured) }));
+}
+
 function listCaptures(scenes) {
   return scenes
     .flatMap((scene) => (scene.states ?? ["loaded"]).map((state) => ({ scene, state })))
-    .flatMap((capture) => Object.keys(VARIANTS).map((variantName) => ({ ...capture, variantName })))
     .filter(({ scene, state }) => isSelected("scene", scene.name) && isSelected("state", state))
-    .filter(({ variantName }) => isSelected("variant", variantName))
-    .filter(
-      ({ state, variantName }) => !options.quick || state === "loaded" || variantName === "light",
-    );
+    .flatMap((capture) => listVariants(capture.state).map((variant) => ({ ...capture, variant })))
+    .filter(({ variant }) => variant.views.length > 0);
 }
 
 async function captureArea(browser, area) {
@@ -41,15 +44,17 @@ async function captureArea(browser, area) {
   const areaDirectory = path.join(OUTPUT_DIRECTORY, area);
   await mkdir(areaDirectory, { recursive: true });
   const shots = [];
-  for (const { scene, state, variantName } of listCaptures(scenes)) {
-    const name = `${scene.name}-${state}-${variantName}`;
-    const variant = VARIANTS[variantName];
+  for (const { scene, state, variant } of listCaptures(scenes)) {
     try {
-      const image = await captureScene({ browser, scene, state, variant });
-      await writeFile(path.join(areaDirectory, `${name}.png`), image);
-      shots.push({ name, image, width: variant.viewport.width });
+      for (const { view, image } of await captureScene({ browser, scene, state, variant })) {
+        const name = `${scene.name}-${state}-${view.name}`;
+        await writeFile(path.join(areaDirectory, `${name}.png`), image);
+        shots.push({ name, image, width: view.viewport.width });
+      }
     } catch (error) {
-      console.error(`${area}/${name} failed: ${error.message}`);
+      console.error(
+        `${area}/${scene.name}-${state} (${variant.language}) failed: ${error.message}`,
+      );
       process.exitCode = 1;
     }
   }

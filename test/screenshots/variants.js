@@ -1,16 +1,23 @@
 const PHONE = { width: 390, height: 844 };
 
-export const VARIANTS = {
-  light: { viewport: PHONE, colorScheme: "light", language: "en" },
-  dark: { viewport: PHONE, colorScheme: "dark", language: "nl" },
-  narrow: {
-    viewport: { width: 320, height: 640 },
-    colorScheme: "light",
+/** A scene is set up once per variant, and then captured in each of the variant's views. */
+export const VARIANTS = [
+  {
+    language: "en",
+    views: [
+      { name: "light", viewport: PHONE, colorScheme: "light" },
+      { name: "wide", viewport: { width: 1280, height: 800 }, colorScheme: "light" },
+    ],
+  },
+  {
     language: "nl",
     hasLongNames: true,
+    views: [
+      { name: "narrow", viewport: { width: 320, height: 640 }, colorScheme: "light" },
+      { name: "dark", viewport: PHONE, colorScheme: "dark" },
+    ],
   },
-  wide: { viewport: { width: 1280, height: 800 }, colorScheme: "light", language: "en" },
-};
+];
 
 export const LONG_NAMES = {
   locum: { displayName: "Wilhelmina van Heemstra tot Oud-Beijerland-Schimmelpenninck" },
