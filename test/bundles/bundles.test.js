@@ -32,7 +32,7 @@ function isUnshippedSource(source) {
 before(() => {
   const exportArguments = ["export", "--source-maps", "external"];
   runExpo([...exportArguments, "--platform", "web"]);
-  runExpo([...exportArguments, "--platform", "web", "../dev/mobile"]);
+  runExpo([...exportArguments, "--platform", "web", "--no-minify", "../dev/mobile"]);
   runExpo([
     ...exportArguments,
     "--platform=ios",

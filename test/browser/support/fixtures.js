@@ -1,4 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
+import { createTemporaryDatabase } from "../../../dev/databases.js";
+import { createTemplateDatabase } from "../../support/template-database.js";
 import { collectErrors, expectAccessible } from "./page-checks.js";
 import { startWebServer } from "./web-server.js";
 import { closeWindow, createWindow } from "./windows.js";
@@ -10,9 +12,20 @@ export const test = baseTest.extend({
   /** "production", or "dev" for the entry that has the push stand-in. Set it with test.use. */
   appEntry: ["production", { option: true }],
 
+  templateDatabase: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+    async ({}, provide) => {
+      const database = await createTemplateDatabase();
+      await provide(database);
+      await database.drop();
+    },
+    { scope: "worker" },
+  ],
+
   /** A test server with an empty database. */
-  server: async ({ appEntry }, provide) => {
-    const server = await startWebServer(appEntry);
+  server: async ({ appEntry, templateDatabase }, provide) => {
+    const database = await createTemporaryDatabase({ template: templateDatabase.name });
+    const server = await startWebServer(appEntry, database);
     await provide(server);
     await server.stop();
   },

@@ -9,13 +9,14 @@ const BUILD_DIRECTORIES = {
 };
 
 /** Starts a test server that serves the web build of the "production" or the "dev" entry. */
-export function startWebServer(appEntry) {
+export function startWebServer(appEntry, database) {
   const webBuildDirectory = BUILD_DIRECTORIES[appEntry];
   if (!existsSync(webBuildDirectory)) {
     throw new Error(`${webBuildDirectory} is missing. Run "npm run test:bundles" first.`);
   }
   const { pushSender, router } = createPushInbox();
   return startTestServer({
+    database,
     standIns: { pushSender },
     appOptions: { webBuildDirectory, middleware: appEntry === "dev" ? [router] : [] },
   });
