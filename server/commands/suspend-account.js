@@ -1,10 +1,10 @@
 import { parseArgs } from "node:util";
 import { emailSchema } from "@aflos/rules/schemas/accounts";
-import { findCredentialsByEmail } from "../src/accounts/queries.js";
+import { findCredentialsByEmail, liftSuspension } from "../src/accounts/queries.js";
 import { createDatabase } from "../src/db/database.js";
 import { createLive } from "../src/live/create-live.js";
 import { createLogger } from "../src/logger.js";
-import { liftSuspension, suspendAccount } from "../src/moderation/suspend-account.js";
+import { suspendAccount } from "../src/moderation/suspend-account.js";
 import { OperatorError, runEntryPoint } from "../src/run-entry-point.js";
 import { systemClock } from "../src/services.js";
 import { readDatabaseUrl } from "../src/settings.js";
@@ -39,7 +39,7 @@ await runEntryPoint(async () => {
   const userId = await findUserId(db, email);
 
   if (shouldLift) {
-    await liftSuspension({ db }, userId);
+    await liftSuspension(db, userId);
     console.log(`${email} can sign in again.`);
   } else {
     const services = { db, logger, clock: systemClock, settings: { databaseUrl } };

@@ -1,9 +1,8 @@
 import { PAGE_SIZE_RANGE } from "@aflos/rules/limits";
 import { deleteCalendarLink } from "../calendar/queries.js";
-import { removeUserNotifications } from "../notifications/queue.js";
-import { endResponsesOfUser } from "../responses/end-responses.js";
-import { listActivePostingIds } from "../responses/move-queries.js";
-import { closeClientVacancies } from "../vacancies/close-vacancy.js";
+import { deleteUserNotifications } from "../notifications/queue-queries.js";
+import { endUserActivity } from "../responses/end-responses.js";
+import { listActivePostingIds } from "../vacancies/queries.js";
 import { revokeUserTokens } from "./access-tokens.js";
 import { listComingBookings } from "./commitment-queries.js";
 import { lockCaller } from "./lock-caller.js";
@@ -28,14 +27,13 @@ export async function deleteAccount(context, { userId, password, ip }) {
   await context.db.runTransaction(async (transaction) => {
     // First, because it takes the locks in the required order. It also locks the user's row, so a
     // concurrent response, acceptance or publication either precedes the deletion or is refused.
-    await endResponsesOfUser(context, transaction, { userId, includeBookings: true });
+    await endUserActivity(context, transaction, { userId, isAccountDeletion: true });
     const { email } = await lockCaller(transaction, userId);
-    await closeClientVacancies(context, transaction, { clientId: userId });
 
     await revokeUserTokens(context, transaction, { userId });
     await deleteCalendarLink(transaction, userId);
     await deleteVerificationsOfEmail(transaction, email);
-    await removeUserNotifications(transaction, userId);
+    await deleteUserNotifications(transaction, userId);
     await anonymizeUser(transaction, userId, context.clock.now());
   });
 }

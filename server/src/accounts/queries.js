@@ -89,6 +89,17 @@ export function savePasswordHash(transaction, { email, passwordHash }) {
   ]);
 }
 
+export function markUserSuspended(db, userId, now) {
+  return db.execute("UPDATE users SET suspended_at = coalesce(suspended_at, $2) WHERE id = $1", [
+    userId,
+    now,
+  ]);
+}
+
+export function liftSuspension(db, userId) {
+  return db.execute("UPDATE users SET suspended_at = NULL WHERE id = $1", [userId]);
+}
+
 /** Empties the user's row and deletes the rows that concern only that user. */
 export function anonymizeUser(transaction, userId, now) {
   return transaction.execute(

@@ -2,7 +2,7 @@ import { profileSchema } from "@aflos/rules/schemas/accounts";
 import { deleteCalendarLink } from "../calendar/queries.js";
 import { ApiError } from "../http/api-error.js";
 import { parseInput } from "../http/parse-input.js";
-import { listActivePostingIds } from "../responses/move-queries.js";
+import { listActivePostingIds } from "../vacancies/queries.js";
 import { listComingBookings } from "./commitment-queries.js";
 import { lockCaller } from "./lock-caller.js";
 import { saveAccount } from "./queries.js";

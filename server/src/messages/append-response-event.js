@@ -1,6 +1,6 @@
 import { LIVE_EVENTS } from "@aflos/rules/live-events";
-import { ensureConversation } from "./conversation-queries.js";
-import { insertMessage } from "./message-queries.js";
+import { ensureResponseConversations } from "./conversation-queries.js";
+import { insertResponseMessages } from "./message-queries.js";
 
 const LOCUM_EVENTS = ["responded", "withdrawn", "confirmed"];
 
@@ -11,21 +11,22 @@ function listLines(event, text) {
 }
 
 /**
- * Adds a response's status line to its conversation, which is created if necessary, and resolves
- * with the conversation's id. `event` is one of RESPONSE_EVENTS; `text` is the locum's message
- * for "responded" and the reason for "withdrawn" or "released".
+ * Adds a status line to the conversation of each of `responseIds`, which is created if necessary.
+ * `event` is a `kind` of messageSchema; `text` is the locum's message for "responded" and the
+ * reason for "withdrawn" or "released".
  */
-export async function appendResponseEvent(transaction, { clock, live }, responseEvent) {
-  const { locumId, clientId, event, text } = responseEvent;
-  const conversationId = await ensureConversation(transaction, responseEvent);
-  const senderId = LOCUM_EVENTS.includes(event) ? locumId : clientId;
+export async function appendResponseEvent(context, transaction, { responseIds, event, text }) {
+  const { clock, live } = context;
+  await ensureResponseConversations(transaction, responseIds);
+  const isFromLocum = LOCUM_EVENTS.includes(event);
 
   for (const line of listLines(event, text)) {
-    const draft = { conversationId, senderId, ...line };
-    const message = await insertMessage(transaction, draft, clock.now());
-    transaction.afterCommit(() =>
-      live.emitToUsers([locumId, clientId], LIVE_EVENTS.messageCreated, message),
-    );
+    const draft = { responseIds, isFromLocum, ...line };
+    const rows = await insertResponseMessages(transaction, draft, clock.now());
+    transaction.afterCommit(() => {
+      for (const { locumId, clientId, message } of rows) {
+        live.emitToUsers([locumId, clientId], LIVE_EVENTS.messageCreated, message);
+      }
+    });
   }
-  return conversationId;
 }

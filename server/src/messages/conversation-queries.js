@@ -106,18 +106,30 @@ export async function findConversationId(db, { vacancyId, locumId }) {
   return conversation?.id;
 }
 
+/** `partiesSql` yields vacancy_id, locum_id and client_id. Existing conversations are skipped. */
+function insertConversationsSql(partiesSql) {
+  return `
+    WITH conversation AS (
+      INSERT INTO conversations (vacancy_id, locum_id, client_id) ${partiesSql}
+      ON CONFLICT ON CONSTRAINT one_conversation_per_locum DO NOTHING
+      RETURNING id, locum_id, client_id
+    )
+    INSERT INTO conversation_members (conversation_id, user_id)
+    SELECT id, unnest(ARRAY[locum_id, client_id]) FROM conversation
+    RETURNING conversation_id`;
+}
+
 /** Creates the conversation unless it exists, and resolves with its id. */
 export async function ensureConversation(db, { vacancyId, locumId, clientId }) {
-  const created = await db.queryRow(
-    `WITH conversation AS (
-       INSERT INTO conversations (vacancy_id, locum_id, client_id) VALUES ($1, $2, $3)
-       ON CONFLICT ON CONSTRAINT one_conversation_per_locum DO NOTHING
-       RETURNING id, locum_id, client_id
-     )
-     INSERT INTO conversation_members (conversation_id, user_id)
-     SELECT id, unnest(ARRAY[locum_id, client_id]) FROM conversation
-     RETURNING conversation_id`,
-    [vacancyId, locumId, clientId],
-  );
+  const statement = insertConversationsSql("VALUES ($1, $2, $3)");
+  const created = await db.queryRow(statement, [vacancyId, locumId, clientId]);
   return created?.conversationId ?? findConversationId(db, { vacancyId, locumId });
+}
+
+export function ensureResponseConversations(db, responseIds) {
+  const statement = insertConversationsSql(`
+    SELECT vacancy_id, locum_id, client_id
+    FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
+    WHERE responses.id = ANY ($1)`);
+  return db.execute(statement, [responseIds]);
 }

@@ -1,21 +1,24 @@
 import { clearMessageNoticeSql } from "../notifications/message-notice-sql.js";
 import { APPEND_DRAFT_SQL, buildMessageJsonSql } from "./message-sql.js";
 
-const INSERT_MESSAGE = {
-  name: "insert-message",
+const INSERT_RESPONSE_MESSAGES = {
+  name: "insert-response-messages",
   text: `
     WITH draft AS (
-      SELECT $1::bigint AS conversation_id, $2::bigint AS sender_id, $3::text AS kind,
+      SELECT conversations.id AS conversation_id, locum_id, client_id,
+             CASE WHEN $2 THEN locum_id ELSE client_id END AS sender_id, $3::text AS kind,
              $4::text AS body, $5::timestamptz AS sent_at, NULL::text AS idempotency_key
+      FROM responses JOIN conversations USING (vacancy_id, locum_id)
+      WHERE responses.id = ANY ($1)
     ),
     ${APPEND_DRAFT_SQL}
-    SELECT ${buildMessageJsonSql("new_message")} AS message FROM new_message`,
+    SELECT locum_id, client_id, ${buildMessageJsonSql("new_message")} AS message
+    FROM new_message JOIN draft USING (conversation_id)`,
 };
 
-/** Appends a message without the checks and the notice of a sent one. */
-export async function insertMessage(db, { conversationId, senderId, kind, body }, now) {
-  const row = await db.queryRow(INSERT_MESSAGE, [conversationId, senderId, kind, body, now]);
-  return row.message;
+/** Appends a message to each response's conversation, without a sent one's checks and notice. */
+export function insertResponseMessages(db, { responseIds, isFromLocum, kind, body }, now) {
+  return db.queryRows(INSERT_RESPONSE_MESSAGES, [responseIds, isFromLocum, kind, body, now]);
 }
 
 /** Resolves with up to `limit + 1` messages: oldest first after `afterSeq`, else newest first. */

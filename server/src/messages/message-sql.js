@@ -16,8 +16,9 @@ export function buildMessageJsonSql(message) {
 }
 
 /**
- * Common table expressions that store the row, if any, of a preceding one named `draft`, with
- * conversation_id, sender_id, kind, body, sent_at and idempotency_key. They define `new_message`.
+ * Common table expressions that store the rows, at most one per conversation, of a preceding one
+ * named `draft`, with conversation_id, sender_id, kind, body, sent_at and idempotency_key.
+ * They define `new_message`.
  */
 export const APPEND_DRAFT_SQL = `
   numbered AS (
@@ -33,13 +34,12 @@ export const APPEND_DRAFT_SQL = `
           + (numbered.kind = 'text' AND members.user_id <> numbered.sender_id)::integer
     FROM numbered
     WHERE members.conversation_id = numbered.conversation_id
-    RETURNING members.user_id, members.last_message_at
+    RETURNING numbered.*, members.user_id, members.last_message_at
   ),
   new_message AS (
     -- last_message_at never decreases, so neither does sent_at when server clocks differ.
     INSERT INTO messages (conversation_id, seq, sender_id, kind, body, sent_at, idempotency_key)
     SELECT conversation_id, seq, sender_id, kind, body, last_message_at, idempotency_key
-    FROM numbered
-    JOIN updated_members ON updated_members.user_id = numbered.sender_id
+    FROM updated_members WHERE user_id = sender_id
     RETURNING *
   )`;

@@ -1,6 +1,6 @@
 import { LIVE_EVENTS } from "@aflos/rules/live-events";
 import { requireFound } from "../http/api-error.js";
-import { endResponsesOfUser } from "../responses/end-responses.js";
+import { endResponsesBetween } from "../responses/end-responses.js";
 import { deleteBlock, insertBlock, mayBlockUser } from "./block-queries.js";
 
 function announceBlockChange({ live }, { blockerId, blockedId }) {
@@ -11,7 +11,7 @@ function announceBlockChange({ live }, { blockerId, blockedId }) {
 export async function blockUser(context, block) {
   requireFound(await mayBlockUser(context.db, block));
   const insertedCount = await context.db.runTransaction(async (transaction) => {
-    await endResponsesOfUser(context, transaction, {
+    await endResponsesBetween(context, transaction, {
       userId: block.blockerId,
       counterpartId: block.blockedId,
     });

@@ -1,4 +1,4 @@
-const WAITING_STATUSES = ["sent", "viewed"];
+import { WAITING_STATUSES } from "@aflos/rules/response-moves";
 
 /**
  * Who is told what. `role` is the recipient's side of the vacancy.

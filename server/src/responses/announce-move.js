@@ -1,6 +1,7 @@
 import { appendResponseEvent } from "../messages/append-response-event.js";
-import { queueAlertRun, queueNotices } from "../notifications/queue.js";
-import { getVacancyStatus, listCompetingVacancyIds } from "./move-queries.js";
+import { queueNotices } from "../notifications/queue-notices.js";
+import { queueAlertRun } from "../notifications/queue-queries.js";
+import { listCompetingVacancyIds, listVacancyStatuses } from "./move-queries.js";
 
 const THREAD_EVENT_BY_MOVE = {
   accept: "accepted",
@@ -19,42 +20,43 @@ function findNoticeKind({ move, wasBooking, isAccountDeletion }) {
   return isAccountDeletion ? DELETION_NOTICES[move] : CANCELLATION_NOTICES[move];
 }
 
-async function announceBookingChange({ live }, transaction, { locumId, vacancy }) {
-  const vacancyId = vacancy.id;
-  const status = await getVacancyStatus(transaction, vacancyId);
-  if (vacancy.status === "open" && status === "filled") {
-    await queueNotices(transaction, { kind: "vacancy_filled", vacancyId });
-  }
-  if (vacancy.status === "filled" && status === "open") {
-    await queueNotices(transaction, { kind: "vacancy_reopened", vacancyId });
-    await queueAlertRun(transaction, [vacancyId]);
-    transaction.afterCommit(() => live.announceVacanciesOpened([vacancyId]));
-  }
-
-  // The locum's overlapping responses gain or lose their "booked elsewhere" label.
-  const competingIds = await listCompetingVacancyIds(transaction, { locumId, vacancy });
-  if (competingIds.length > 0) {
-    transaction.afterCommit(() => live.announceVacanciesChanged(competingIds));
+async function announceStatusChanges({ live }, transaction, previousStatusById) {
+  const vacancies = await listVacancyStatuses(transaction, [...previousStatusById.keys()]);
+  for (const { id, status } of vacancies) {
+    const previousStatus = previousStatusById.get(id);
+    const vacancyIds = [id];
+    if (previousStatus === "open" && status === "filled") {
+      await queueNotices(transaction, { kind: "vacancy_filled", vacancyIds });
+    }
+    if (previousStatus === "filled" && status === "open") {
+      await queueNotices(transaction, { kind: "vacancy_reopened", vacancyIds });
+      await queueAlertRun(transaction, vacancyIds);
+      transaction.afterCommit(() => live.announceVacanciesOpened(vacancyIds));
+    }
   }
 }
 
 /**
- * Stores the thread event and notices of a move, and schedules its live events.
- * `vacancy` is the row as it was before the move.
+ * Stores the thread events and notices of one move on all `responses`, and schedules its live
+ * events. Each response has an `id`, a `vacancyId` and the `vacancyStatus` from before the move.
  */
-export async function announceMove(context, transaction, { parties, vacancy, ...change }) {
-  const { vacancyId, locumId } = parties;
+export async function announceMove(context, transaction, { responses, ...change }) {
+  const responseIds = responses.map(({ id }) => id);
 
   const event = THREAD_EVENT_BY_MOVE[change.move];
   if (event) {
-    await appendResponseEvent(transaction, context, { ...parties, event, text: change.reason });
+    await appendResponseEvent(context, transaction, { responseIds, event, text: change.reason });
   }
 
   const kind = findNoticeKind(change);
-  if (kind) await queueNotices(transaction, { kind, vacancyId, locumId });
+  if (kind) await queueNotices(transaction, { kind, responseIds });
 
+  const previousStatusById = new Map(responses.map((row) => [row.vacancyId, row.vacancyStatus]));
+  const changedVacancyIds = [...previousStatusById.keys()];
   if (change.wasBooking || change.move === "accept") {
-    await announceBookingChange(context, transaction, { locumId, vacancy });
+    await announceStatusChanges(context, transaction, previousStatusById);
+    // The locum's overlapping responses gain or lose their "booked elsewhere" label.
+    changedVacancyIds.push(...(await listCompetingVacancyIds(transaction, responseIds)));
   }
-  transaction.afterCommit(() => context.live.announceVacanciesChanged([vacancyId]));
+  transaction.afterCommit(() => context.live.announceVacanciesChanged(changedVacancyIds));
 }

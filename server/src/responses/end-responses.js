@@ -1,26 +1,26 @@
-import { applyMove } from "./move-response.js";
+// Call these functions before the transaction locks any other row.
+import { RESPONSE_MOVES } from "@aflos/rules/response-moves";
+import { closeLockedVacancies } from "../vacancies/close-vacancy.js";
+import { listActivePostingIds } from "../vacancies/queries.js";
+import { announceMove } from "./announce-move.js";
 import {
-  listActivePostingIds,
+  createSavepoint,
   listEndableResponses,
   lockUsers,
   lockVacancies,
+  updateResponseStatuses,
 } from "./move-queries.js";
-
-function getEndingMove(response, userId) {
-  if (response.locumId === userId) return "withdraw";
-  return response.isBooking ? "release" : "decline";
-}
 
 async function listAffectedRows({ clock }, transaction, scope) {
   const { userId, counterpartId } = scope;
   const now = clock.now();
   const responses = await listEndableResponses(transaction, { ...scope, now });
-  // Deletion and suspension close these postings later in the same transaction.
   const postingIds = counterpartId
     ? []
     : await listActivePostingIds(transaction, { clientId: userId, now });
   return {
     responses,
+    postingIds,
     vacancyIds: new Set([...postingIds, ...responses.map((row) => row.vacancyId)]),
     userIds: new Set([userId, counterpartId ?? userId, ...responses.map((row) => row.locumId)]),
   };
@@ -30,37 +30,63 @@ function isSubset(values, superset) {
   return [...values].every((value) => superset.has(value));
 }
 
-/**
- * Locks all vacancies before any user, because moves made one by one would interleave them.
- * If rows were added while it waited, it releases its locks and starts again.
- */
-async function lockEndableResponses(context, transaction, scope) {
-  await transaction.execute("SAVEPOINT before_locking");
+/** If rows were added while it waited, it releases its locks and starts again, in lock order. */
+async function lockAffectedRows(context, transaction, scope) {
+  const savepoint = await createSavepoint(transaction);
   const locked = await listAffectedRows(context, transaction, scope);
   await lockVacancies(transaction, [...locked.vacancyIds]);
   await lockUsers(transaction, [...locked.userIds]);
 
-  const { responses, vacancyIds, userIds } = await listAffectedRows(context, transaction, scope);
-  if (isSubset(vacancyIds, locked.vacancyIds) && isSubset(userIds, locked.userIds))
-    return responses;
-  await transaction.execute("ROLLBACK TO SAVEPOINT before_locking");
-  return lockEndableResponses(context, transaction, scope);
+  const rows = await listAffectedRows(context, transaction, scope);
+  if (isSubset(rows.vacancyIds, locked.vacancyIds) && isSubset(rows.userIds, locked.userIds)) {
+    return rows;
+  }
+  await savepoint.rollBack();
+  return lockAffectedRows(context, transaction, scope);
+}
+
+/** `responses` are either all bookings or all waiting, as `change.wasBooking` says. */
+async function endResponses(context, transaction, { userId, responses, ...change }) {
+  const responsesByMove = {
+    withdraw: responses.filter((row) => row.locumId === userId),
+    [change.wasBooking ? "release" : "decline"]: responses.filter((row) => row.locumId !== userId),
+  };
+  for (const [move, movedResponses] of Object.entries(responsesByMove)) {
+    if (movedResponses.length === 0) continue;
+    await updateResponseStatuses(transaction, {
+      responseIds: movedResponses.map((row) => row.id),
+      status: RESPONSE_MOVES[move].to,
+      now: context.clock.now(),
+    });
+    await announceMove(context, transaction, { ...change, move, responses: movedResponses });
+  }
+}
+
+/** As `userId`, withdraws or declines the waiting responses that it has with `counterpartId`. */
+export async function endResponsesBetween(context, transaction, { userId, counterpartId }) {
+  const scope = { userId, counterpartId, includeBookings: false };
+  const { responses } = await lockAffectedRows(context, transaction, scope);
+  await endResponses(context, transaction, { userId, responses });
 }
 
 /**
- * Withdraws the waiting responses that `userId` sent and declines those that it received.
- * `counterpartId` limits this to one other user. `includeBookings`, for account deletion, also
- * ends the active bookings. Call this before the transaction locks any other row.
+ * Withdraws or declines the waiting responses of `userId`, closes its postings and leaves its
+ * users row locked. `isAccountDeletion` also ends its coming bookings.
  */
-export async function endResponsesOfUser(context, transaction, options) {
-  const { userId, counterpartId, includeBookings = false } = options;
-  const scope = { userId, counterpartId, includeBookings };
-  for (const response of await lockEndableResponses(context, transaction, scope)) {
-    await applyMove(context, transaction, {
-      responseId: response.id,
-      userId,
-      move: getEndingMove(response, userId),
-      isAccountDeletion: includeBookings,
-    });
-  }
+export async function endUserActivity(context, transaction, { userId, isAccountDeletion = false }) {
+  const scope = { userId, includeBookings: isAccountDeletion };
+  const { responses, postingIds } = await lockAffectedRows(context, transaction, scope);
+
+  // In this order, no locum is told of both a decline and a closing, and no posting reopens.
+  await endResponses(context, transaction, {
+    userId,
+    responses: responses.filter((row) => !row.isBooking),
+  });
+  await closeLockedVacancies(context, transaction, postingIds);
+  await endResponses(context, transaction, {
+    userId,
+    responses: responses.filter((row) => row.isBooking),
+    wasBooking: true,
+    isAccountDeletion,
+  });
 }

@@ -20,10 +20,16 @@ export function lockUsers(transaction, userIds) {
   );
 }
 
+/** Rolling back releases the locks taken since this call. */
+export async function createSavepoint(transaction) {
+  await transaction.execute("SAVEPOINT before_locking");
+  return { rollBack: () => transaction.execute("ROLLBACK TO SAVEPOINT before_locking") };
+}
+
 /** Resolves with undefined unless `userId` is the response's locum or client. */
 export function findResponseParties(db, { responseId, userId }) {
   return db.queryRow(
-    `SELECT responses.vacancy_id, responses.locum_id, vacancies.client_id
+    `SELECT responses.vacancy_id, responses.locum_id
      FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
      WHERE responses.id = $1 AND $2 IN (responses.locum_id, vacancies.client_id)`,
     [responseId, userId],
@@ -42,9 +48,8 @@ export function findResponse(db, responseId) {
   return db.queryRow(SELECT_RESPONSE, [responseId]);
 }
 
-export async function getVacancyStatus(db, vacancyId) {
-  const { status } = await db.queryRow("SELECT status FROM vacancies WHERE id = $1", [vacancyId]);
-  return status;
+export function listVacancyStatuses(db, vacancyIds) {
+  return db.queryRows("SELECT id, status FROM vacancies WHERE id = ANY ($1)", [vacancyIds]);
 }
 
 export function getResponderState(db, { vacancy, locumId }) {
@@ -66,7 +71,7 @@ export async function insertResponse(db, { vacancyId, locumId, message, version,
   return id;
 }
 
-export function updateResponseStatus(db, { responseId, status, reason, now }) {
+export function updateResponseStatuses(db, { responseIds, status, reason, now }) {
   return db.execute(
     `UPDATE responses
      SET status = $2,
@@ -74,8 +79,8 @@ export function updateResponseStatus(db, { responseId, status, reason, now }) {
          updated_at = $4,
          viewed_at = CASE WHEN $2 = 'viewed' THEN $4 ELSE viewed_at END,
          accepted_at = CASE WHEN $2 = 'accepted' THEN $4 ELSE accepted_at END
-     WHERE id = $1`,
-    [responseId, status, reason, now],
+     WHERE id = ANY ($1)`,
+    [responseIds, status, reason, now],
   );
 }
 
@@ -86,11 +91,11 @@ export function updateConfirmedTerms(db, { responseId, version, terms }) {
   );
 }
 
-/** Lists the waiting responses of `userId` in either role, then its bookings, until they end. */
+/** Lists the waiting responses and bookings of `userId` in either role, until their shift ends. */
 export function listEndableResponses(db, { userId, counterpartId, includeBookings, now }) {
   const selectForRole = (userColumn, counterpartColumn) => `
     SELECT responses.id, responses.vacancy_id, responses.locum_id,
-           responses.status = 'accepted' AS is_booking
+           responses.status = 'accepted' AS is_booking, vacancies.status AS vacancy_status
     FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
     WHERE ${userColumn} = $1
       AND ($2::bigint IS NULL OR ${counterpartColumn} = $2)
@@ -99,28 +104,22 @@ export function listEndableResponses(db, { userId, counterpartId, includeBooking
   return db.queryRows(
     `${selectForRole("responses.locum_id", "vacancies.client_id")}
      UNION ALL
-     ${selectForRole("vacancies.client_id", "responses.locum_id")}
-     ORDER BY is_booking, id`,
+     ${selectForRole("vacancies.client_id", "responses.locum_id")}`,
     [userId, counterpartId, includeBookings, now],
   );
 }
 
-export async function listActivePostingIds(db, { clientId, now }) {
+/** Lists the vacancies that overlap one of `responseIds` and on which its locum is waiting. */
+export async function listCompetingVacancyIds(db, responseIds) {
   const rows = await db.queryRows(
-    `SELECT id FROM vacancies
-     WHERE client_id = $1 AND status IN ('open', 'filled') AND end_at > $2`,
-    [clientId, now],
-  );
-  return rows.map((row) => row.id);
-}
-
-/** Lists the vacancies that overlap `vacancy` and have a waiting response of `locumId`. */
-export async function listCompetingVacancyIds(db, { locumId, vacancy }) {
-  const rows = await db.queryRows(
-    `SELECT vacancies.id FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
-     WHERE responses.locum_id = $1 AND ${IS_WAITING_SQL}
-       AND vacancies.start_at < $3 AND vacancies.end_at > $2`,
-    [locumId, vacancy.startAt, vacancy.endAt],
+    `SELECT DISTINCT vacancies.id
+     FROM responses AS moved
+     JOIN vacancies AS shift ON shift.id = moved.vacancy_id
+     JOIN responses ON responses.locum_id = moved.locum_id AND ${IS_WAITING_SQL}
+     JOIN vacancies ON vacancies.id = responses.vacancy_id
+     WHERE moved.id = ANY ($1)
+       AND (vacancies.start_at, vacancies.end_at) OVERLAPS (shift.start_at, shift.end_at)`,
+    [responseIds],
   );
   return rows.map((row) => row.id);
 }

@@ -13,7 +13,7 @@ import {
   lockUsers,
   lockVacancies,
   updateConfirmedTerms,
-  updateResponseStatus,
+  updateResponseStatuses,
 } from "./move-queries.js";
 import { requireCurrentTerms, throwIfRefused } from "./refusals.js";
 
@@ -24,9 +24,8 @@ async function authorizeMove(db, { responseId, userId, move }) {
   return parties;
 }
 
-/** Like moveResponse, inside the caller's transaction. */
-export async function applyMove(context, transaction, request) {
-  const { responseId, move, reason, version, isAccountDeletion } = request;
+async function applyMove(context, transaction, request) {
+  const { responseId, move, reason, version } = request;
   const parties = await authorizeMove(transaction, request);
   const [vacancy] = await lockVacancies(transaction, [parties.vacancyId]);
   const [locum] = await lockUsers(transaction, [parties.locumId]);
@@ -43,11 +42,15 @@ export async function applyMove(context, transaction, request) {
     await updateConfirmedTerms(transaction, { responseId, ...agreement });
   } else {
     const status = RESPONSE_MOVES[move].to;
-    await updateResponseStatus(transaction, { responseId, status, reason, now });
+    await updateResponseStatuses(transaction, { responseIds: [responseId], status, reason, now });
   }
 
-  const change = { move, reason, wasBooking: isBooking(response), isAccountDeletion };
-  await announceMove(context, transaction, { ...change, parties, vacancy });
+  await announceMove(context, transaction, {
+    responses: [{ ...response, vacancyStatus: vacancy.status }],
+    move,
+    reason,
+    wasBooking: isBooking(response),
+  });
   return findResponse(transaction, responseId);
 }
 

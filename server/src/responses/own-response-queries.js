@@ -1,10 +1,13 @@
-import { buildJsonObjectSql, buildListedVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
+import {
+  buildJsonObjectSql,
+  buildListedVacancyColumnsSql,
+  isActiveVacancySql,
+} from "../vacancies/vacancy-sql.js";
 import { buildActiveBookingSql, IS_WAITING_SQL, RESPONSE_COLUMNS_SQL } from "./response-sql.js";
 
 const NOW = "$2::timestamptz";
 
-const CAN_BE_BOOKED_SQL = `
-  (${IS_WAITING_SQL} AND vacancies.status IN ('open', 'filled') AND vacancies.end_at > ${NOW})`;
+const CAN_BE_BOOKED_SQL = `(${IS_WAITING_SQL} AND ${isActiveVacancySql(NOW)})`;
 const IS_BOOKED_SQL = buildActiveBookingSql(NOW);
 
 const BY_CREATION = { column: "responses.created_at", getInstant: (row) => row.createdAt };

@@ -3,7 +3,7 @@ import { lockCaller } from "../accounts/lock-caller.js";
 import { ApiError, requireFound } from "../http/api-error.js";
 import { runIdempotently } from "../http/idempotency.js";
 import { appendResponseEvent } from "../messages/append-response-event.js";
-import { queueNotices } from "../notifications/queue.js";
+import { queueNotices } from "../notifications/queue-notices.js";
 import { findResponse, getResponderState, insertResponse, lockVacancies } from "./move-queries.js";
 import { requireCurrentTerms, throwIfRefused } from "./refusals.js";
 
@@ -20,13 +20,13 @@ async function createResponse(context, transaction, { vacancyId, locumId, messag
 
   const agreement = { version: vacancy.version, terms: getTerms(vacancy) };
   const id = await insertResponse(transaction, { vacancyId, locumId, message, ...agreement, now });
-  const parties = { vacancyId, locumId, clientId: vacancy.clientId };
-  await appendResponseEvent(transaction, context, {
-    ...parties,
+  const responseIds = [id];
+  await appendResponseEvent(context, transaction, {
+    responseIds,
     event: "responded",
     text: message,
   });
-  await queueNotices(transaction, { kind: "response_received", vacancyId, locumId });
+  await queueNotices(transaction, { kind: "response_received", responseIds });
   transaction.afterCommit(() => context.live.announceVacanciesChanged([vacancyId]));
   return id;
 }

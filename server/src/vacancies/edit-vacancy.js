@@ -6,7 +6,7 @@ import {
 } from "@aflos/rules/postings";
 import { ApiError, requireFound } from "../http/api-error.js";
 import { requireNoIssues } from "../http/parse-input.js";
-import { queueNotices } from "../notifications/queue.js";
+import { queueNotices } from "../notifications/queue-notices.js";
 import { lockOwnVacancy, updateVacancyFields } from "./queries.js";
 import { requireActive, requireCurrentVersion } from "./requirements.js";
 
@@ -44,7 +44,7 @@ export async function editVacancy(context, transaction, { vacancyId, clientId, v
 
   const { status } = await updateVacancyFields(transaction, edited, now);
   for (const kind of listNoticeKinds(original, { ...edited, status })) {
-    await queueNotices(transaction, { kind, vacancyId });
+    await queueNotices(transaction, { kind, vacancyIds: [vacancyId] });
   }
   transaction.afterCommit(() => context.live.announceVacanciesChanged([vacancyId]));
 }

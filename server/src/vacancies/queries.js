@@ -1,4 +1,4 @@
-import { buildVacancyColumnsSql } from "./vacancy-sql.js";
+import { buildVacancyColumnsSql, isActiveVacancySql } from "./vacancy-sql.js";
 
 export function findVacancies(db, vacancyIds, now) {
   return db.queryRows(
@@ -22,13 +22,12 @@ export function lockOwnVacancy(transaction, { vacancyId, clientId }) {
   );
 }
 
-export function lockActiveVacancies(transaction, clientId, now) {
-  return transaction.queryRows(
-    `SELECT * FROM vacancies
-     WHERE client_id = $1 AND status IN ('open', 'filled') AND end_at > $2
-     ORDER BY id FOR NO KEY UPDATE`,
+export async function listActivePostingIds(db, { clientId, now }) {
+  const rows = await db.queryRows(
+    `SELECT id FROM vacancies WHERE client_id = $1 AND ${isActiveVacancySql("$2")}`,
     [clientId, now],
   );
+  return rows.map((row) => row.id);
 }
 
 export async function countPublishedSince(db, clientId, since) {
@@ -83,9 +82,9 @@ export function updateVacancyFields(db, vacancy, now) {
   );
 }
 
-export function markVacancyClosed(db, vacancyId, now) {
-  return db.execute("UPDATE vacancies SET status = 'closed', updated_at = $2 WHERE id = $1", [
-    vacancyId,
+export function markVacanciesClosed(db, vacancyIds, now) {
+  return db.execute("UPDATE vacancies SET status = 'closed', updated_at = $2 WHERE id = ANY ($1)", [
+    vacancyIds,
     now,
   ]);
 }

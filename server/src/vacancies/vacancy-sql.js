@@ -4,6 +4,11 @@ import { MAX_SHIFT_HOURS } from "@aflos/rules/limits";
 import { formatInstantSql } from "../db/instant-sql.js";
 import { buildDistanceSql } from "./distance-sql.js";
 
+/** The SQL form of isActive, on the relation `vacancies`. */
+export function isActiveVacancySql(now) {
+  return `vacancies.status IN ('open', 'filled') AND vacancies.end_at > ${now}`;
+}
+
 /** An open vacancy is expired as soon as it ends, also before the sweep has stored that. */
 export function buildCurrentStatusSql({ vacancy, now }) {
   return `

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@aflos/rules/limits";
 import { NOTICE_KINDS } from "../../../server/src/notifications/notice-kinds.js";
-import { queueNotices } from "../../../server/src/notifications/queue.js";
+import { queueNotices } from "../../../server/src/notifications/queue-notices.js";
 import { publishVacancy, respondToVacancy } from "../../support/fixtures.js";
 
 /** A scene of the last mail that `causeMail` brings about, on a posting with one response. */
@@ -10,10 +10,10 @@ function createMailScene(name, causeMail) {
     async setUp({ server }) {
       const [client, locum] = [await server.createClient(), await server.createLocum()];
       const vacancy = await publishVacancy(client);
-      await respondToVacancy(locum, vacancy);
+      const response = await respondToVacancy(locum, vacancy);
       await server.waitForDeliveries();
 
-      await causeMail({ server, client, locum, vacancy });
+      await causeMail({ server, client, locum, vacancy, response });
       server.clock.advanceBy(MINUTE_MS);
       await server.waitForDeliveries();
       return { html: server.inbox.mails.at(-1).html };
@@ -29,8 +29,8 @@ export const scenes = [
     }),
   ),
   ...Object.keys(NOTICE_KINDS).map((kind) =>
-    createMailScene(kind.replaceAll("_", "-"), ({ server, locum, vacancy }) =>
-      queueNotices(server.db, { kind, vacancyId: vacancy.id, locumId: locum.id }),
+    createMailScene(kind.replaceAll("_", "-"), ({ server, vacancy, response }) =>
+      queueNotices(server.db, { kind, vacancyIds: [vacancy.id], responseIds: [response.id] }),
     ),
   ),
   createMailScene("terms-to-confirm", ({ client, vacancy }) =>

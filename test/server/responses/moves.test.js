@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
-import { endResponsesOfUser } from "../../../server/src/responses/end-responses.js";
-import { publishVacancy, respondToVacancy } from "../../support/fixtures.js";
+import { bookLocum, publishVacancy, respondToVacancy } from "../../support/fixtures.js";
 import { TEST_START_TIME } from "../../support/test-clock.js";
 import { startTestServer } from "../../support/test-server.js";
 import { waitUntil } from "../../support/wait-until.js";
@@ -33,12 +32,6 @@ async function respondElsewhere(locum, vacancyOverrides) {
   const client = await server.createClient({ practiceName: "Spoedpost Rijnoever" });
   const vacancy = await publishVacancy(client, vacancyOverrides);
   return { client, vacancy, response: await respondToVacancy(locum, vacancy) };
-}
-
-function endResponses(options) {
-  return server.db.runTransaction((transaction) =>
-    endResponsesOfUser(server.context, transaction, options),
-  );
 }
 
 test("accepting the last position fills the vacancy", async () => {
@@ -169,13 +162,13 @@ test("a vacancy that reopens alerts a locum who joined while it was filled", asy
   assert.equal(alert.vacancyId, vacancy.id);
 });
 
-test("ending the responses between two users spares bookings and third parties", async () => {
+test("a block ends neither bookings nor responses to third parties", async () => {
   const { client, locum, vacancy } = await createBookedScenario(server, EVENING);
   const waitingVacancy = await publishVacancy(client);
   await respondToVacancy(locum, waitingVacancy);
   const other = await respondElsewhere(locum);
 
-  await endResponses({ userId: locum.id, counterpartId: client.id });
+  await locum.api.put(`/blocks/${client.id}`);
 
   const details = [vacancy, waitingVacancy, other.vacancy].map((item) => getVacancy(locum, item));
   const statuses = (await Promise.all(details)).map((detail) => detail.response.status);
@@ -184,14 +177,40 @@ test("ending the responses between two users spares bookings and third parties",
 
 test("a booking that ends with the client's account has its own notice", async () => {
   const { client, locum, vacancy } = await createBookedScenario(server);
-  await endResponses({ userId: client.id, includeBookings: true });
+  await client.api.delete("/account", { password: client.password });
   const kinds = await listNoticeKinds(locum, vacancy);
   assert.deepEqual(kinds, ["response_accepted", "client_account_deleted"]);
 });
 
-test("ending a client's responses leaves those to past shifts alone", async () => {
+test("a client's deletion does not decline responses to past shifts", async () => {
   const { client, locum, vacancy } = await createWaitingScenario(server);
   server.clock.setTime(AFTER_THE_SHIFT);
-  await endResponses({ userId: client.id, includeBookings: true });
+  await client.api.delete("/account", { password: client.password });
   assert.deepEqual(await listNoticeKinds(locum, vacancy), []);
+});
+
+test("a client's deletion gives each of several responses one notice and status line", async () => {
+  const { client, locum, vacancy } = await createBookedScenario(server, {
+    ...EVENING,
+    positions: 2,
+  });
+  const nightShift = await publishVacancy(client);
+  const otherLocum = await server.createLocum();
+  await respondToVacancy(otherLocum, vacancy);
+  await respondToVacancy(locum, nightShift);
+  await bookLocum({ client, locum: otherLocum, vacancy: nightShift });
+
+  await client.api.delete("/account", { password: client.password });
+
+  const released = ["released", "response_accepted", "client_account_deleted"];
+  const declined = ["declined", "response_declined"];
+  for (const [user, shift, expected] of [
+    [locum, vacancy, released],
+    [locum, nightShift, declined],
+    [otherLocum, vacancy, declined],
+    [otherLocum, nightShift, released],
+  ]) {
+    const { lastMessage } = await user.api.post("/conversations", { vacancyId: shift.id });
+    assert.deepEqual([lastMessage.kind, ...(await listNoticeKinds(user, shift))], expected);
+  }
 });
