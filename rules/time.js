@@ -1,19 +1,29 @@
 // Three representations: an instant (Date or ISO string with offset), a calendar date
 // ("YYYY-MM-DD") and a wall time ("YYYY-MM-DDTHH:mm"). The last two are always Dutch time.
-import { tzOffset } from "@date-fns/tz";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "./limits.js";
+import { DAY_MS, HOUR_MS } from "./limits.js";
 
 export const DUTCH_TIME_ZONE = "Europe/Amsterdam";
 
 const MAX_CACHED_OFFSETS = 20_000;
 const offsetMsByHour = new Map();
+const dutchHourFormat = new Intl.DateTimeFormat("en-GB", {
+  timeZone: DUTCH_TIME_ZONE,
+  hour: "numeric",
+});
 
-// Cached, because a phone's Intl polyfill is slow. The offset changes only on the hour.
+// Hermes cannot format an offset, so it is derived from the hour. The result is taken modulo 12,
+// so that it is the same on a 12-hour and a 24-hour clock.
+function computeDutchOffsetMs(timestamp) {
+  const dutchHour = Number.parseInt(dutchHourFormat.format(timestamp), 10);
+  return ((dutchHour - new Date(timestamp).getUTCHours() + 24) % 12) * HOUR_MS;
+}
+
+// Cached, because Intl is slow on phones. The offset changes only on the hour.
 function getDutchOffsetMs(timestamp) {
   const hour = Math.floor(timestamp / HOUR_MS);
   if (!offsetMsByHour.has(hour)) {
     if (offsetMsByHour.size >= MAX_CACHED_OFFSETS) offsetMsByHour.clear();
-    offsetMsByHour.set(hour, tzOffset(DUTCH_TIME_ZONE, new Date(timestamp)) * MINUTE_MS);
+    offsetMsByHour.set(hour, computeDutchOffsetMs(timestamp));
   }
   return offsetMsByHour.get(hour);
 }

@@ -1,13 +1,5 @@
-// Hermes lacks Intl.Locale and Intl.PluralRules (i18next), and the time zone offsets that
-// @date-fns/tz reads from Intl.DateTimeFormat. Each polyfill depends on those above it.
-import "@formatjs/intl-getcanonicallocales/polyfill.js";
+// Hermes lacks Intl.PluralRules, which i18next uses. Its polyfill depends on Intl.Locale.
 import "@formatjs/intl-locale/polyfill.js";
 import "@formatjs/intl-pluralrules/polyfill-force.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
 import "@formatjs/intl-pluralrules/locale-data/nl.js";
-import "@formatjs/intl-numberformat/polyfill-force.js";
-import "@formatjs/intl-numberformat/locale-data/en.js";
-import "@formatjs/intl-numberformat/locale-data/nl.js";
-import "@formatjs/intl-datetimeformat/polyfill-force.js";
-import "@formatjs/intl-datetimeformat/locale-data/en.js";
-import "@formatjs/intl-datetimeformat/add-golden-tz.js";

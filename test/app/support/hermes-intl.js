@@ -1,4 +1,4 @@
-// Reduces Node's Intl to what Hermes has, so that every app test runs on the phone's polyfills.
+// Reduces Node's Intl to what Hermes has, so that a missing polyfill fails the app tests.
 const HERMES_INTL_MEMBERS = ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"];
 
 for (const name of Object.getOwnPropertyNames(Intl)) {
