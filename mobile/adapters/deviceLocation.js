@@ -5,21 +5,10 @@ import {
   PermissionStatus,
   requestForegroundPermissionsAsync,
 } from "expo-location";
+import { withTimeout } from "@/utils/withTimeout";
 
 // expo-location has no timeout of its own, and indoors a fix may never come.
 const POSITION_TIMEOUT_MS = 20 * SECOND_MS;
-
-function getPositionWithTimeout() {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
-      POSITION_TIMEOUT_MS,
-    );
-    getCurrentPositionAsync({ accuracy: Accuracy.Balanced })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 export const deviceLocation = {
   /** Resolves with whether the app may use the location while it is in the foreground. */
@@ -29,7 +18,11 @@ export const deviceLocation = {
   },
 
   async getPosition() {
-    const { coords } = await getPositionWithTimeout();
+    const { coords } = await withTimeout(
+      getCurrentPositionAsync({ accuracy: Accuracy.Balanced }),
+      POSITION_TIMEOUT_MS,
+      () => new Error(`No position within ${POSITION_TIMEOUT_MS} ms`),
+    );
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

@@ -1,3 +1,5 @@
+import { REQUEST_TIMEOUT_MS } from "@aflos/rules/limits";
+import { withTimeout } from "@/utils/withTimeout";
 import { translator } from "./translator";
 
 /** A failed API call. `message` is a sentence for the user; `fields` has one per invalid field. */
@@ -15,6 +17,11 @@ export class RequestError extends Error {
   get isConnectionFailure() {
     return this.code === "offline" || this.code === "timeout";
   }
+}
+
+/** Applies the request timeout to a `promise` that does not come from axios. */
+export function withRequestTimeout(promise) {
+  return withTimeout(promise, REQUEST_TIMEOUT_MS, () => new RequestError({ code: "timeout" }));
 }
 
 /** Builds the error for a response `body`. One that is not the API's came from a proxy or portal. */

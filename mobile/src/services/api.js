@@ -43,14 +43,19 @@ function unwrapResponse(response) {
   return response.data;
 }
 
+// Android reports OkHttp's call timeout as a network error with the text "timeout".
+function isTimeout(error) {
+  if (error.code === AxiosError.ERR_NETWORK) return error.request?.responseText === "timeout";
+  return error.code === AxiosError.ETIMEDOUT;
+}
+
 function normalizeError(error) {
   if (isCancel(error) || isFromPreviousSession(error.config)) {
     throw new RequestError({ code: "cancelled" });
   }
-  const requestError =
-    error.code === AxiosError.ETIMEDOUT
-      ? new RequestError({ code: "timeout" })
-      : createResponseError(error.response?.data, error.response?.status);
+  const requestError = isTimeout(error)
+    ? new RequestError({ code: "timeout" })
+    : createResponseError(error.response?.data, error.response?.status);
   onlineManager.setOnline(!requestError.isConnectionFailure);
   if (requestError.status === 401) credentials?.onUnauthorized();
   throw requestError;

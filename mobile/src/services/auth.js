@@ -1,7 +1,6 @@
-import { REQUEST_TIMEOUT_MS } from "@aflos/rules/limits";
 import { TokenRequest } from "expo-auth-session";
 import { api } from "./api";
-import { createResponseError, RequestError } from "./RequestError";
+import { createResponseError, withRequestTimeout } from "./RequestError";
 import { SERVER_URL } from "./serverUrl";
 import { translator } from "./translator";
 
@@ -15,18 +14,13 @@ export function requestAccessToken({ email, password }) {
     },
     "password",
   );
-  return new Promise((resolve, reject) => {
-    // TokenRequest takes neither a timeout nor an abort signal.
-    const timer = setTimeout(
-      () => reject(new RequestError({ code: "timeout" })),
-      REQUEST_TIMEOUT_MS,
-    );
-    request
-      .performAsync({ tokenEndpoint: `${SERVER_URL}/auth/sign-in` })
-      .then((response) => resolve(response.accessToken))
-      .catch((error) => reject(createResponseError(error.params)))
-      .finally(() => clearTimeout(timer));
-  });
+  // TokenRequest takes neither a timeout nor an abort signal.
+  return withRequestTimeout(
+    request.performAsync({ tokenEndpoint: `${SERVER_URL}/auth/sign-in` }).then(
+      (response) => response.accessToken,
+      (error) => Promise.reject(createResponseError(error.params)),
+    ),
+  );
 }
 
 export function fetchAccount({ signal } = {}) {

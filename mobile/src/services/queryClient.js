@@ -2,6 +2,7 @@ import { DAY_MS, SECOND_MS } from "@aflos/rules/limits";
 import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { showErrorToast } from "./toasts";
 
+// Also the delay of a timer, which overflows past 2^31 ms (24 days).
 export const MAX_CACHE_AGE_MS = 21 * DAY_MS;
 
 export function createQueryClient() {

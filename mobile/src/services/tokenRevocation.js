@@ -1,5 +1,5 @@
 // A token that outlives a sign-out keeps its device token, and so that account's pushes, alive.
-// It therefore stays in the secure store until the server has confirmed its end.
+// It therefore stays in the secure store until the server has confirmed its revocation.
 import { REQUEST_TIMEOUT_MS } from "@aflos/rules/limits";
 import axios from "axios";
 import { SERVER_URL } from "./serverUrl";
@@ -17,7 +17,7 @@ function writePendingTokens(secureStore, tokens) {
 }
 
 async function revokeToken(secureStore, token) {
-  // Not through `api`, which speaks for the current session.
+  // Not through `api`, which sends the current session's token.
   await axios.post("/auth/sign-out", undefined, {
     baseURL: SERVER_URL,
     timeout: REQUEST_TIMEOUT_MS,

@@ -1,5 +1,6 @@
 // Carries the app's requests to the fake API: axios for the API, and fetch for expo-auth-session.
 import { AxiosError, CanceledError } from "axios";
+import { Platform } from "react-native";
 
 let connectedApi;
 
@@ -10,6 +11,13 @@ export function connectFakeApi(fakeApi) {
 function getQuery(url, params = {}) {
   const presentParams = Object.entries(params).filter(([, value]) => (value ?? null) !== null);
   return Object.fromEntries([...url.searchParams, ...new URLSearchParams(presentParams)]);
+}
+
+// React Native on Android does not recognise OkHttp's call timeout as a timeout.
+function createTimeoutError(config) {
+  return Platform.OS === "android"
+    ? new AxiosError("Network Error", AxiosError.ERR_NETWORK, config, { responseText: "timeout" })
+    : new AxiosError("Timeout exceeded", AxiosError.ETIMEDOUT, config);
 }
 
 export async function sendAxiosRequest(config) {
@@ -25,7 +33,7 @@ export async function sendAxiosRequest(config) {
   if (result === "offline") throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
   if (result === "timeout") {
     await new Promise((resolve) => setTimeout(resolve, config.timeout));
-    throw new AxiosError("Timeout exceeded", AxiosError.ETIMEDOUT, config);
+    throw createTimeoutError(config);
   }
   const response = { config, status: result.status, data: result.json, headers: {} };
   if (config.validateStatus(result.status)) return response;
