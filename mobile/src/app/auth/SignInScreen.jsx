@@ -19,7 +19,7 @@ function SignInNotice({ failureMessage, hasSessionExpired }) {
     return (
       <Banner
         role="alert"
-        aria-live="polite"
+
         tint="red"
         icon={CircleAlertIcon}
         message={failureMessage}

@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, Pressable, View } from "react-native";
 import { CountBadge } from "@/components/ui/CountBadge";
@@ -57,6 +59,7 @@ function Tab({ name, badges, isSelected, onPress }) {
 export function TabBar({ state, navigation, insets }) {
   const visibleNames = listTabNames([useActiveRole()]);
   const badges = useBadges();
+  const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function selectTab(route) {
     // A list listens for this event to scroll to its top.
@@ -65,7 +68,12 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" className="flex-row bg-header" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="tablist"
+      className="flex-row bg-header"
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={(event) => setTabBarHeight(event.nativeEvent.layout.height)}
+    >
       {state.routes
         .filter((route) => visibleNames.includes(route.name))
         .map((route) => (

@@ -9,6 +9,9 @@ import { LockIcon } from "@/components/ui/icons";
 import { Screen } from "@/components/ui/Screen";
 import { useHomeLocationForm } from "@/hooks/useHomeLocationForm";
 
+// Keeps the first suggestions above the keyboard.
+const CARET_MARGIN = 160;
+
 export function HomeLocationScreen() {
   const { t } = useTranslation();
   const form = useHomeLocationForm();
@@ -16,6 +19,7 @@ export function HomeLocationScreen() {
     <Screen background="card">
       <Header title={t("homeLocation.title")} leading="back" />
       <FormScrollView
+        caretMargin={CARET_MARGIN}
         footer={
           <Button label={t("actions.save")} isLoading={form.isSaving} onPress={form.saveHome} />
         }

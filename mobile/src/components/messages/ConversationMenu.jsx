@@ -1,22 +1,11 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Divider } from "@/components/ui/Divider";
 import { BanIcon, FlagIcon } from "@/components/ui/icons";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 import { useConfirmBlock, useUnblock } from "@/hooks/useBlocks";
+import { useDismissKey } from "@/hooks/useDismissKey";
 import { getOtherParty } from "./describeConversation";
-
-function useAndroidBack(onBack) {
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
-}
 
 /** Covers its parent. It is no Modal, because iOS cannot present a dialog while one is closing. */
 export function ConversationMenu({ conversation, onReport, onClose }) {
@@ -25,7 +14,7 @@ export function ConversationMenu({ conversation, onReport, onClose }) {
   const unblock = useUnblock();
   const otherParty = getOtherParty(conversation, t);
   const isBlocked = conversation.sendRefusal === "recipient_blocked";
-  useAndroidBack(onClose);
+  useDismissKey(onClose);
 
   function toggleBlock() {
     onClose();

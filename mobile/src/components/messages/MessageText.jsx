@@ -30,6 +30,8 @@ export function MessageText({ body, color, senderName, children }) {
   return (
     <Text
       color={color}
+      // React Native would announce a text with a press handler as a link.
+      accessibilityRole="text"
       suppressHighlighting
       onLongPress={copyBody}
       accessibilityHint={senderName}

@@ -13,7 +13,7 @@ export function LocationFailure({ error }) {
   return (
     <Banner
       role="alert"
-      aria-live="polite"
+
       tint="amber"
       icon={CircleAlertIcon}
       message={

@@ -21,5 +21,5 @@ export function SuggestionStatus({ suggestions, emptyMessage }) {
     );
   }
   if (!isEmpty) return null;
-  return <Banner aria-live="polite" tint="grey" icon={SearchXIcon} message={emptyMessage} />;
+  return <Banner role="status" tint="grey" icon={SearchXIcon} message={emptyMessage} />;
 }

@@ -61,6 +61,7 @@ export const PostingCard = memo(function PostingCard({ posting }) {
   const { id, alertedCount, positions, positionsFilled } = posting;
   return (
     <Card
+      testID="posting-card"
       className="gap-2.5"
       onPress={() => navigation.navigate("PostingDetail", { vacancyId: id })}
     >

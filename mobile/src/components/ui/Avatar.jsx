@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { joinClasses } from "@/utils/joinClasses";
 import { Icon } from "./Icon";
 import { UserRoundIcon } from "./icons";
 import { Text } from "./Text";
@@ -10,12 +9,12 @@ function getInitials(name) {
 }
 
 /** Shows the initials of `name`, or a silhouette without one. */
-export function Avatar({ name, size = 44, className }) {
+export function Avatar({ name, size = 44 }) {
   const initials = getInitials(name ?? "");
   return (
     <View
       aria-hidden
-      className={joinClasses("items-center justify-center rounded-full bg-grey", className)}
+      className="items-center justify-center rounded-full bg-grey"
       style={{ width: size, height: size }}
     >
       {initials ? (

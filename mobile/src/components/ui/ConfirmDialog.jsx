@@ -48,7 +48,7 @@ export function ConfirmDialog({
   }
 
   // A stray tap beside the dialog must not discard typed text.
-  function dismiss() {
+  function cancelUnlessTyped() {
     if (!isPending && text === "") onSettle(false);
   }
 
@@ -61,7 +61,7 @@ export function ConfirmDialog({
     <Dialog
       title={title}
       message={message}
-      onClose={dismiss}
+      onClose={cancelUnlessTyped}
       actions={
         <>
           <Button

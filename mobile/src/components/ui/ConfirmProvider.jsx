@@ -4,28 +4,27 @@ import { ConfirmDialog } from "./ConfirmDialog";
 
 export function ConfirmProvider({ children }) {
   const [options, setOptions] = useState(null);
-  const [dialogCount, setDialogCount] = useState(0);
   const resolveOutcome = useRef(null);
 
-  const confirm = useCallback((newOptions) => {
-    // A double tap asks twice; the first question then counts as cancelled.
-    resolveOutcome.current?.(false);
+  const confirm = useCallback(async (newOptions) => {
+    // A double tap keeps the first dialog: iOS cannot replace a modal that is still fading in.
+    if (resolveOutcome.current) return false;
     setOptions(newOptions);
-    setDialogCount((count) => count + 1);
     return new Promise((resolve) => {
       resolveOutcome.current = resolve;
     });
   }, []);
 
-  function settle(isConfirmed) {
+  function settleOutcome(isConfirmed) {
     setOptions(null);
-    resolveOutcome.current(isConfirmed);
+    resolveOutcome.current?.(isConfirmed);
+    resolveOutcome.current = null;
   }
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {options && <ConfirmDialog key={dialogCount} {...options} onSettle={settle} />}
+      {options && <ConfirmDialog {...options} onSettle={settleOutcome} />}
     </ConfirmContext>
   );
 }

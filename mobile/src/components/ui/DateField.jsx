@@ -10,10 +10,10 @@ import { CalendarIcon, XIcon } from "./icons";
 import { Text } from "./Text";
 
 /** A labelled row with a clearable date pill. `value` and `minDate` are "YYYY-MM-DD" or null. */
-export function DateField({ label, value, onChange, placeholder, minDate, error }) {
+export function DateField({ label, value, onChange, minDate, error }) {
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormats();
-  const valueText = value ? formatCalendarDate(value) : (placeholder ?? t("fields.anyDate"));
+  const valueText = value ? formatCalendarDate(value) : t("fields.anyDate");
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -5,24 +5,22 @@ import { Field, FieldBox } from "./Field";
 import { Text } from "./Text";
 
 /**
- * `value` is a Dutch wall time ("YYYY-MM-DDTHH:mm") or null. `hasError` marks the field when its
- * message is shown elsewhere. Also takes `onChange`, `initialValue` and `minDate`.
+ * `value` is a Dutch wall time ("YYYY-MM-DDTHH:mm") or null.
+ * Also takes `onChange`, `initialValue` and `minDate`.
  */
 export function DateTimeField({
   label,
   value,
   error,
-  hasError = Boolean(error),
-  hint,
+
   disabled = false,
-  className,
   ...pickerProps
 }) {
   const { t } = useTranslation();
   const { formatWallTime } = useFormats();
   const valueText = value ? formatWallTime(value) : t("fields.dateAndTime");
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field label={label} error={error}>
       <DatePickerButton
         mode="datetime"
         label={label}
@@ -31,7 +29,7 @@ export function DateTimeField({
         disabled={disabled}
         {...pickerProps}
       >
-        <FieldBox hasError={hasError} disabled={disabled}>
+        <FieldBox hasError={Boolean(error)} disabled={disabled}>
           <Text color={value && !disabled ? "foreground" : "muted"} className="-mr-2 shrink py-1">
             {valueText}
           </Text>

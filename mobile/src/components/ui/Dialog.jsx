@@ -1,4 +1,5 @@
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { useLayoutEffect } from "react";
+import { Keyboard, Modal, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "./Text";
@@ -9,6 +10,11 @@ import { Text } from "./Text";
  */
 export function Dialog({ title, message, actions, onClose, children }) {
   const insets = useSafeAreaInsets();
+  // The keyboard of the screen behind would cover the actions.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       transparent

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { joinClasses } from "@/utils/joinClasses";
 import { Icon } from "./Icon";
 import { CircleAlertIcon } from "./icons";
 import { Text } from "./Text";
 
 export function FieldError({ message, className }) {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" className={joinClasses("flex-row gap-1.5", className)}>

@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./IconButton";
 import { ArrowLeftIcon, XIcon } from "./icons";
 import { OfflineBanner } from "./OfflineBanner";
-import { Text } from "./Text";
+import { MaxFontScaleContext, Text } from "./Text";
 
 const LEADING_ICONS = { back: ArrowLeftIcon, close: XIcon };
+// The header does not scroll, so at the full text size it would fill a small phone.
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 /**
  * The black header, with the Offline banner under it. `leading` is "back" or "close"; a tab has
@@ -23,7 +25,7 @@ export function Header({ title, leading, right, children }) {
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
       <View className="bg-header px-4" style={{ paddingTop: insets.top }}>
         <View className="min-h-16 flex-row items-center gap-1 py-2">
           {leading && (
@@ -52,6 +54,6 @@ export function Header({ title, leading, right, children }) {
         {children && <View className="-mt-1 gap-3 pb-3">{children}</View>}
       </View>
       <OfflineBanner />
-    </>
+    </MaxFontScaleContext>
   );
 }

@@ -1,6 +1,6 @@
 import { Keyboard, Pressable } from "react-native";
 
-/** The pressable face of a phone's picker; a screen reader speaks `label` and `valueText`. */
+/** The button that opens a phone's picker; a screen reader speaks `label` and `valueText`. */
 export function PickerTrigger({ label, valueText, onOpen, ...props }) {
   function handlePress() {
     Keyboard.dismiss();

@@ -40,10 +40,10 @@ export function CardsSkeleton({ count = 3, className }) {
   );
 }
 
-export function RowsSkeleton({ count = 5 }) {
+export function RowsSkeleton() {
   return (
     <SkeletonGroup>
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: 5 }, (_, index) => (
         <SkeletonRow key={index} className="border-b border-hairline bg-card p-4" />
       ))}
     </SkeletonGroup>

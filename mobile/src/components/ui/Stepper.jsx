@@ -5,8 +5,10 @@ import { MinusIcon, PlusIcon } from "./icons";
 import { Text } from "./Text";
 
 /** `label` names the buttons ("Increase <label>") and is not shown. */
-export function Stepper({ label, value, min, max, onChange, disabled = false }) {
+export function Stepper({ label, value, min, max, onChange }) {
   const { t } = useTranslation();
+  // VoiceOver ignores aria-live, but reads a button's value after a press.
+  const spokenValue = { text: String(value) };
   return (
     <View role="group" aria-label={label} className="flex-row items-center">
       <IconButton
@@ -14,7 +16,8 @@ export function Stepper({ label, value, min, max, onChange, disabled = false }) 
         iconSize={20}
         variant="subtle"
         label={t("actions.decrease", { name: label })}
-        disabled={disabled || value <= min}
+        accessibilityValue={spokenValue}
+        disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
       <Text variant="heading" aria-live="polite" className="min-w-10 text-center">
@@ -25,7 +28,8 @@ export function Stepper({ label, value, min, max, onChange, disabled = false }) 
         iconSize={20}
         variant="subtle"
         label={t("actions.increase", { name: label })}
-        disabled={disabled || value >= max}
+        accessibilityValue={spokenValue}
+        disabled={value >= max}
         onPress={() => onChange(value + 1)}
       />
     </View>

@@ -1,8 +1,11 @@
+import { createContext, useContext } from "react";
 import { Text as NativeText } from "react-native";
 import { useColors } from "@/hooks/useColors";
 import { joinClasses } from "@/utils/joinClasses";
 
 export const MAX_FONT_SCALE = 2;
+/** The factor up to which a Text follows the system's text size. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 const VARIANTS = {
   display: { classes: "text-[30px] leading-[36px]", weight: "bold" },
@@ -27,10 +30,11 @@ const WEIGHT_CLASSES = { normal: "font-normal", semibold: "font-semibold", bold:
 /** Set size with `variant`, colour with a token name and weight with `weight`; `className` is for layout. */
 export function Text({ variant = "body", color, weight, className, style, ...props }) {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const defaults = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       className={joinClasses(
         defaults.classes,
         WEIGHT_CLASSES[weight ?? defaults.weight],
