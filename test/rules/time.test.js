@@ -47,3 +47,11 @@ test("an instant survives the round trip through its wall time, the repeated hou
   });
   fc.assert(roundTrip, { seed: 1, numRuns: 2000 });
 });
+
+test("a wall time equals the time zone database's, for every hour of a year", () => {
+  const options = { timeZone: "Europe/Amsterdam", dateStyle: "short", timeStyle: "short" };
+  const isoLikeFormat = new Intl.DateTimeFormat("sv-SE", options);
+  for (let timestamp = Date.UTC(2027); timestamp < Date.UTC(2028); timestamp += HOUR_MS) {
+    assert.equal(toDutchWallTime(timestamp), isoLikeFormat.format(timestamp).replace(" ", "T"));
+  }
+});
