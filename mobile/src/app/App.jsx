@@ -6,7 +6,6 @@ import { View } from "react-native";
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { selectSignedInUserId, useSessionStore } from "@/contexts/sessionStore";
-import { useClockTicks } from "@/hooks/useNow";
 import { useStartup } from "@/hooks/useStartup";
 import { AppProviders } from "./AppProviders";
 import { CrashScreen } from "./CrashScreen";
@@ -19,7 +18,6 @@ preventAutoHideAsync();
 export function App({ services }) {
   const isReady = useStartup(services);
   const userId = useSessionStore(selectSignedInUserId);
-  useClockTicks();
 
   useEffect(() => {
     services.crashReporter.setUserId(userId);

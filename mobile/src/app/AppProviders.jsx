@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { ColorsContext } from "@/contexts/ColorsContext";
 import { ServicesContext } from "@/contexts/ServicesContext";
 import { translator } from "@/services/translator";
+import { FormatsProvider } from "./FormatsProvider";
 
 export function AppProviders({ services, children }) {
   const colors = useColorScheme() === "dark" ? COLORS.dark : COLORS.light;
@@ -16,7 +17,9 @@ export function AppProviders({ services, children }) {
         <I18nextProvider i18n={translator}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <KeyboardProvider>{children}</KeyboardProvider>
+              <KeyboardProvider>
+                <FormatsProvider>{children}</FormatsProvider>
+              </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from "@aflos/rules/limits";
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect } from "react";
 import { markFeedSeenThrough, startFeedVisit, useFeedVisitStore } from "@/contexts/feedVisitStore";
-import { useIsForeground, useIsScreenVisible } from "./useVisibility";
+import { useIsForeground } from "./useVisibility";
 
 // A look at another app, such as the calendar, does not end a visit.
 const VISIT_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -13,7 +14,6 @@ const VISIT_TIMEOUT_MS = 5 * MINUTE_MS;
 export function useFeedVisit(vacancies) {
   const newAfter = useFeedVisitStore((visit) => visit.newAfter);
   const isForeground = useIsForeground();
-  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
     if (isForeground) return undefined;
@@ -23,10 +23,13 @@ export function useFeedVisit(vacancies) {
     };
   }, [isForeground]);
 
-  useEffect(() => {
-    if (!isVisible || !vacancies) return;
-    markFeedSeenThrough(vacancies.length > 0 ? Date.parse(vacancies[0].createdAt) : 0);
-  }, [isVisible, vacancies]);
+  // Not useIsScreenVisible, which would render the list again each time a card is opened.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isForeground || !vacancies) return;
+      markFeedSeenThrough(vacancies.length > 0 ? Date.parse(vacancies[0].createdAt) : 0);
+    }, [isForeground, vacancies]),
+  );
 
   return (vacancy) => newAfter !== null && Date.parse(vacancy.createdAt) > newAfter;
 }

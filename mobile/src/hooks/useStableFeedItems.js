@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { mergeFeedItems } from "@/utils/mergeFeedItems";
 import { useIsForeground } from "./useVisibility";
@@ -8,7 +8,7 @@ import { useIsForeground } from "./useVisibility";
  * arrive meanwhile are only counted in `pendingCount`, until `showLatest` is called.
  */
 export function useStableFeedItems(query, isScrolled) {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const isForeground = useIsForeground();
   const [shown, setShown] = useState({ items: query.items, updatedAt: query.dataUpdatedAt });
   // The first answer after opening the app replaces the cached copy, unless the user has scrolled.
@@ -17,7 +17,7 @@ export function useStableFeedItems(query, isScrolled) {
   if (!isForeground && !isCachedCopy) setIsCachedCopy(true);
   if (query.dataUpdatedAt !== shown.updatedAt) {
     const hasItems = shown.items.length > 0 && query.data !== undefined;
-    const isBeingRead = hasItems && (isScrolled || (isFocused && !isCachedCopy));
+    const isBeingRead = hasItems && (isScrolled || (navigation.isFocused() && !isCachedCopy));
     setShown({
       items: isBeingRead
         ? mergeFeedItems(shown.items, query.items, query.hasNextPage)

@@ -23,6 +23,6 @@ body {
 }
 
 /* Activates the reading-order of ListCell. */
-div:has(> [style*="reading-order"]) {
+div:has(> [data-list-cell]) {
   reading-flow: source-order;
 }

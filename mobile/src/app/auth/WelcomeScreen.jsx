@@ -8,11 +8,13 @@ import { InfoRow } from "@/components/ui/InfoRow";
 import { Logo } from "@/components/ui/Logo";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useBrowserTitle } from "@/hooks/useBrowserTitle";
 import { openSignInFlow } from "@/services/accountPages";
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useBrowserTitle(null);
 
   async function createAccount() {
     const { type } = await openSignInFlow("/sign-up");

@@ -2,9 +2,8 @@ import { DefaultTheme } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useColors } from "@/hooks/useColors";
 
-const DOCUMENT_TITLE = {
-  formatter: (options) => (options?.title ? `${options.title} · Aflos` : "Aflos"),
-};
+// useBrowserTitle sets it.
+const DOCUMENT_TITLE = { enabled: false };
 
 /** Returns the props that the signed-in and signed-out NavigationContainer share. */
 export function useContainerProps() {

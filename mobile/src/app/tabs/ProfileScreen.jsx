@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,14 +7,15 @@ import { ProfileHeader } from "@/components/profile/ProfileHeader";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { Screen } from "@/components/ui/Screen";
 import { useAccount, useActiveRole } from "@/hooks/useAccount";
+import { useBrowserTitle } from "@/hooks/useBrowserTitle";
 
-export function ProfileScreen({ navigation }) {
+export function ProfileScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const account = useAccount();
   const activeRole = useActiveRole();
 
-  useEffect(() => navigation.setOptions({ title: t("profile.title") }), [navigation, t]);
+  useBrowserTitle(t("profile.title"));
 
   return (
     <Screen>

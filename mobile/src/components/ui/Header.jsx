@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBrowserTitle } from "@/hooks/useBrowserTitle";
 import { IconButton } from "./IconButton";
 import { ArrowLeftIcon, XIcon } from "./icons";
 import { OfflineBanner } from "./OfflineBanner";
@@ -21,8 +21,7 @@ export function Header({ title, leading, right, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
-  // Names the browser tab.
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useBrowserTitle(title);
 
   return (
     <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>

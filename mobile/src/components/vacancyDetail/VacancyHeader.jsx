@@ -1,11 +1,10 @@
 import { countPositionsLeft } from "@aflos/rules/vacancy-status";
-import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Header } from "@/components/ui/Header";
 import { ShiftTypeIcon } from "@/components/ui/ShiftTypeIcon";
 import { Text } from "@/components/ui/Text";
+import { useBrowserTitle } from "@/hooks/useBrowserTitle";
 import { useFormats } from "@/hooks/useFormats";
 import { ShareVacancyButton } from "./ShareVacancyButton";
 
@@ -46,9 +45,8 @@ function KeyFigures({ vacancy }) {
 
 export function VacancyHeader({ vacancy }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const title = t(`shiftTitle.${vacancy.type}`);
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useBrowserTitle(title);
 
   return (
     <Header leading="back" right={!vacancy.removed && <ShareVacancyButton vacancy={vacancy} />}>
