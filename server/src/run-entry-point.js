@@ -5,7 +5,8 @@ export async function runEntryPoint(main) {
   try {
     await main();
   } catch (error) {
-    console.error(error instanceof OperatorError ? error.message : error);
+    const isOperatorError = error instanceof OperatorError || /^ERR_PARSE_ARGS/.test(error.code);
+    console.error(isOperatorError ? error.message : error);
     process.exit(1);
   }
 }
