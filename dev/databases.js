@@ -16,7 +16,7 @@ function getClusterUrl() {
   return `postgres://${encodeURIComponent(userInfo().username)}@localhost/postgres${query}`;
 }
 
-export function getDatabaseUrl(name) {
+function getDatabaseUrl(name) {
   const url = new URL(getClusterUrl());
   url.pathname = name;
   return url.href;

@@ -20,7 +20,7 @@ const CONVENTIONS = {
   nl: { dateLocale: nl, weekday: "EEEEEE", euroPrefix: "€\u00a0", ...createNumberFormats("nl") },
 };
 
-export function getDateLocale(language) {
+function getDateLocale(language) {
   return CONVENTIONS[language].dateLocale;
 }
 

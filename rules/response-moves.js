@@ -4,7 +4,7 @@ import { hasEnded } from "./time.js";
 import { getCurrentStatus, isOpen } from "./vacancy-status.js";
 
 export const WAITING_STATUSES = ["sent", "viewed"];
-export const SHORT_NOTICE_HOURS = 48;
+const SHORT_NOTICE_HOURS = 48;
 
 /** `party` may make the move while the status is one of `from`. "confirm" keeps the status. */
 export const RESPONSE_MOVES = {

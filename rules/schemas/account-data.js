@@ -2,6 +2,7 @@ import { z } from "zod";
 import { RESPONSE_STATUSES, ROLES } from "../enums.js";
 import { accountSchema } from "./accounts.js";
 import { idSchema, instantSchema } from "./common.js";
+import { preferencesSchema } from "./search.js";
 import { vacancySchema, vacancyTypeSchema } from "./vacancies.js";
 
 const shiftFields = {
@@ -30,7 +31,7 @@ export const deletionPreviewSchema = z.strictObject({
 export const dataExportSchema = z.strictObject({
   exportedAt: instantSchema,
   account: accountSchema,
-  preferences: z.record(z.string(), z.unknown()),
+  preferences: preferencesSchema,
   postings: z.array(vacancySchema),
   responses: createListSchema({
     ...shiftFields,

@@ -62,7 +62,7 @@ export const emailSchema = createRequiredTextSchema(MAX_EMAIL_LENGTH)
   .refine((text) => z.regexes.email.test(text), failWith("email"));
 
 /** A password to check. It is never trimmed. */
-export const passwordSchema = z
+const passwordSchema = z
   .string()
   .refine((text) => text !== "", failWith("required"))
   .refine(isStorableText, failWith("unstorableText"))

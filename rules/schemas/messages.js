@@ -5,14 +5,7 @@ import { responseSchema } from "./responses.js";
 import { vacancySchema } from "./vacancies.js";
 
 /** The kinds of status line that a response leaves in its conversation. */
-export const RESPONSE_EVENTS = [
-  "responded",
-  "accepted",
-  "declined",
-  "withdrawn",
-  "released",
-  "confirmed",
-];
+const RESPONSE_EVENTS = ["responded", "accepted", "declined", "withdrawn", "released", "confirmed"];
 
 export const newMessageSchema = z.strictObject({
   body: createRequiredTextSchema(MAX_MESSAGE_LENGTH),

@@ -24,7 +24,7 @@ export const respondInputSchema = z.strictObject({
   version: versionSchema.optional(),
 });
 
-export const withdrawInputSchema = z.strictObject({
+const withdrawInputSchema = z.strictObject({
   reason: createOptionalTextSchema(MAX_REASON_LENGTH),
 });
 

@@ -12,7 +12,7 @@ import {
 } from "./common.js";
 import { vacancyTypeSchema } from "./vacancies.js";
 
-export const wishesSchema = z.strictObject({
+const wishesSchema = z.strictObject({
   // One order and no duplicates, so that equal selections are equal arrays.
   types: z
     .array(vacancyTypeSchema)

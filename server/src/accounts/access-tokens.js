@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import { DAY_MS } from "@aflos/rules/limits";
+import { deleteToken, deleteUserTokens, insertToken, updateTokenExpiry } from "./token-queries.js";
 
 export const TOKEN_LIFETIME_MS = 60 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
@@ -18,10 +19,7 @@ export function hashToken(token) {
 
 export async function issueAccessToken({ db, clock }, userId) {
   const token = generateToken();
-  await db.execute(
-    "INSERT INTO access_tokens (token_hash, user_id, expires_at) VALUES ($1, $2, $3)",
-    [hashToken(token), userId, getNewExpiry(clock)],
-  );
+  await insertToken(db, { tokenHash: hashToken(token), userId, expiresAt: getNewExpiry(clock) });
   return token;
 }
 
@@ -29,22 +27,16 @@ export async function issueAccessToken({ db, clock }, userId) {
 export async function renewTokenIfDue({ db, clock }, { tokenHash, expiresAt }) {
   const newExpiry = getNewExpiry(clock);
   if (newExpiry - expiresAt < RENEWAL_INTERVAL_MS) return;
-  await db.execute("UPDATE access_tokens SET expires_at = $2 WHERE token_hash = $1", [
-    tokenHash,
-    newExpiry,
-  ]);
+  await updateTokenExpiry(db, { tokenHash, expiresAt: newExpiry });
 }
 
 export async function revokeAccessToken({ db, live }, { userId, tokenHash }) {
-  await db.execute("DELETE FROM access_tokens WHERE token_hash = $1", [tokenHash]);
+  await deleteToken(db, tokenHash);
   live.disconnectRevokedTokens(userId);
 }
 
 /** Call this with the user's row locked, so that a concurrent sign-in cannot add a token. */
 export async function revokeUserTokens({ live }, transaction, { userId, exceptTokenHash }) {
-  await transaction.execute(
-    "DELETE FROM access_tokens WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2",
-    [userId, exceptTokenHash],
-  );
+  await deleteUserTokens(transaction, { userId, exceptTokenHash });
   transaction.afterCommit(() => live.disconnectRevokedTokens(userId));
 }

@@ -1,11 +1,6 @@
 import { ApiError } from "../http/api-error.js";
 import { hashToken, renewTokenIfDue } from "./access-tokens.js";
-import { selectCallerSql } from "./caller-sql.js";
-
-const SELECT_CALLER = {
-  name: "select-caller",
-  text: selectCallerSql({ tokenHash: "$1", now: "$2" }),
-};
+import { findTokenUser } from "./token-queries.js";
 
 export function readTokenHash(request) {
   const match = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "");
@@ -25,5 +20,5 @@ export async function admitCaller(context, { caller, tokenHash, access }) {
 }
 
 export function findCaller({ db, clock }, tokenHash) {
-  return db.queryRow(SELECT_CALLER, [tokenHash, clock.now()]);
+  return findTokenUser(db, tokenHash, clock.now());
 }

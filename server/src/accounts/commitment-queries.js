@@ -1,4 +1,5 @@
 import { buildActiveBookingSql } from "../responses/response-sql.js";
+import { buildPracticeNameSql } from "./user-sql.js";
 
 function selectBookingsSql({ role, userColumn, counterpartColumn, counterpartName }) {
   return `
@@ -16,7 +17,7 @@ const SELECT_COMING_BOOKINGS = `
     role: "locum",
     userColumn: "responses.locum_id",
     counterpartColumn: "vacancies.client_id",
-    counterpartName: "coalesce(counterpart.practice_name, counterpart.display_name)",
+    counterpartName: buildPracticeNameSql("counterpart"),
   })}
   UNION ALL
   ${selectBookingsSql({

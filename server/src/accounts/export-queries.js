@@ -1,4 +1,6 @@
 // Left out on purpose: secrets (password, tokens), and what other users wrote or reported.
+import { findCalendarLink } from "../calendar/queries.js";
+import { selectPreferences } from "../search/preference-queries.js";
 import { buildVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
 
 const SELECT_BY_LIST_NAME = {
@@ -29,16 +31,13 @@ const SELECT_BY_LIST_NAME = {
 
 export async function getUserRecords(db, userId, now) {
   const records = {
-    preferences: await db.queryRow("SELECT * FROM preferences WHERE user_id = $1", [userId]),
+    preferences: await selectPreferences(db, userId),
     postings: await db.queryRows(
       `SELECT ${buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" })}
        FROM vacancies WHERE client_id = $1 ORDER BY vacancies.id`,
       [userId, now],
     ),
-    ...(await db.queryRow(
-      "SELECT EXISTS (SELECT FROM calendar_links WHERE user_id = $1) AS has_calendar_link",
-      [userId],
-    )),
+    hasCalendarLink: Boolean(await findCalendarLink(db, userId)),
   };
   for (const [name, statement] of Object.entries(SELECT_BY_LIST_NAME)) {
     records[name] = await db.queryRows(statement, [userId]);

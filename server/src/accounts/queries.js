@@ -1,3 +1,5 @@
+import { isActiveUserSql } from "./user-sql.js";
+
 /** Inserts a confirmed account with default preferences and resolves with its id. */
 export async function insertUser(db, user, now) {
   const { id } = await db.queryRow(
@@ -31,7 +33,7 @@ const ACCOUNT_COLUMNS = `id, auth_subject, email, display_name, roles, language,
 
 const SELECT_ACTIVE_ACCOUNT = `
   SELECT ${ACCOUNT_COLUMNS} FROM users
-  WHERE id = $1 AND deleted_at IS NULL AND suspended_at IS NULL`;
+  WHERE id = $1 AND ${isActiveUserSql("users")}`;
 
 export function findActiveAccount(db, userId) {
   return db.queryRow(SELECT_ACTIVE_ACCOUNT, [userId]);
@@ -113,4 +115,8 @@ export function anonymizeUser(transaction, userId, now) {
      WHERE id = $1`,
     [userId, now],
   );
+}
+
+export function deleteExpiredRateLimits(db, nowMs) {
+  return db.execute("DELETE FROM account_rate_limits WHERE expire <= $1", [nowMs]);
 }

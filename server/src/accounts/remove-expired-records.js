@@ -1,11 +1,12 @@
 import { VERIFICATION_LIFETIME_MS } from "@aflos/rules/limits";
+import { deleteExpiredRateLimits } from "./queries.js";
+import { deleteExpiredTokens } from "./token-queries.js";
+import { deleteVerificationsBefore } from "./verification-queries.js";
 
 export async function removeExpiredAccountRecords({ db, clock }) {
   const now = clock.now();
-  await db.execute("DELETE FROM access_tokens WHERE expires_at <= $1", [now]);
-  await db.execute("DELETE FROM email_verifications WHERE code_sent_at <= $1", [
-    new Date(now - VERIFICATION_LIFETIME_MS),
-  ]);
-  // rate-limiter-flexible writes `expire` from the system clock.
-  await db.execute("DELETE FROM account_rate_limits WHERE expire <= $1", [Date.now()]);
+  await deleteExpiredTokens(db, now);
+  await deleteVerificationsBefore(db, new Date(now - VERIFICATION_LIFETIME_MS));
+  // rate-limiter-flexible uses the system clock.
+  await deleteExpiredRateLimits(db, Date.now());
 }

@@ -52,6 +52,10 @@ export function deleteVerificationsOfEmail(transaction, email) {
   );
 }
 
+export function deleteVerificationsBefore(db, codeSentAt) {
+  return db.execute("DELETE FROM email_verifications WHERE code_sent_at <= $1", [codeSentAt]);
+}
+
 export function insertUnconfirmedSignUp(transaction, tokenHash, signUp) {
   return transaction.execute(
     `INSERT INTO unconfirmed_sign_ups (token_hash, password_hash, display_name, roles, practice_name)

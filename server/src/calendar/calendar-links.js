@@ -1,19 +1,16 @@
-import { createHmac, randomBytes, timingSafeEqual } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import { z } from "zod";
+import { isSignatureValid, SIGNATURE_LENGTH, signText } from "../link-signature.js";
 import { findCalendarLink, findCalendarLinkOwner, upsertCalendarLink } from "./queries.js";
 
-// A token is a nonce followed by its signature, each 128 bits in hexadecimal.
-const PART_LENGTH = 32;
+const PURPOSE = "calendar-link:";
+const NONCE_LENGTH = 32;
 
-export const calendarTokenSchema = z.hex().length(2 * PART_LENGTH);
-
-function signNonce({ secret }, nonce) {
-  const signature = createHmac("sha256", secret).update(`calendar-link:${nonce}`).digest("hex");
-  return nonce + signature.slice(0, PART_LENGTH);
-}
+// A token is a nonce followed by its signature.
+export const calendarTokenSchema = z.hex().length(NONCE_LENGTH + SIGNATURE_LENGTH);
 
 function buildCalendarUrl(settings, nonce) {
-  return `${settings.publicUrl}/calendar/${signNonce(settings, nonce)}/aflos.ics`;
+  return `${settings.publicUrl}/calendar/${nonce}${signText(settings, PURPOSE + nonce)}/aflos.ics`;
 }
 
 export async function getCalendarLink({ db, settings }, userId) {
@@ -23,14 +20,14 @@ export async function getCalendarLink({ db, settings }, userId) {
 
 /** Any previous link of `userId` stops working. */
 export async function issueCalendarLink({ db, settings }, userId) {
-  const nonce = randomBytes(PART_LENGTH / 2).toString("hex");
+  const nonce = randomBytes(NONCE_LENGTH / 2).toString("hex");
   await upsertCalendarLink(db, { userId, nonce });
   return { url: buildCalendarUrl(settings, nonce) };
 }
 
 /** `token` must satisfy calendarTokenSchema. */
 export async function findTokenOwner({ db, settings }, token) {
-  const nonce = token.slice(0, PART_LENGTH);
-  const isAuthentic = timingSafeEqual(Buffer.from(token), Buffer.from(signNonce(settings, nonce)));
+  const nonce = token.slice(0, NONCE_LENGTH);
+  const isAuthentic = isSignatureValid(settings, PURPOSE + nonce, token.slice(NONCE_LENGTH));
   return isAuthentic ? findCalendarLinkOwner(db, nonce) : undefined;
 }

@@ -1,9 +1,11 @@
+import { buildPracticeNameSql } from "../accounts/user-sql.js";
+
 const SELECT_BOOKINGS_SQL = `
   SELECT responses.id, responses.vacancy_id, responses.status, responses.confirmed_terms,
          greatest(responses.updated_at, vacancies.updated_at) AS updated_at,
          vacancies.type, vacancies.location_text, vacancies.start_at, vacancies.end_at,
          vacancies.rate_per_hour, vacancies.explanation, vacancies.version,
-         coalesce(client.practice_name, client.display_name) AS practice_name
+         ${buildPracticeNameSql("client")} AS practice_name
   FROM responses
   JOIN vacancies ON vacancies.id = responses.vacancy_id
   JOIN users AS client ON client.id = vacancies.client_id

@@ -1,5 +1,6 @@
 import { createSenders } from "../notifications/senders.js";
 import { startJobRunner } from "./job-runner.js";
+import { queueSweep } from "./queries.js";
 import { runSweep } from "./sweep.js";
 import { WAKE_TASK_NAME } from "./wake-sql.js";
 
@@ -14,7 +15,7 @@ export function createBackgroundJobs(context) {
 
     async startRunner() {
       // A job, so that a slow sweep does not delay the start.
-      await context.db.execute("SELECT graphile_worker.add_job('sweep', max_attempts => 1)");
+      await queueSweep(context.db);
       runner = await startJobRunner(context, {
         taskList: { [WAKE_TASK_NAME]: senders.wake, sweep: () => runSweep(context) },
         crontab: "* * * * * sweep ?max=1",

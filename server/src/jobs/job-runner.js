@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND_MS } from "@aflos/rules/limits";
 import { Logger, run, runMigrations } from "graphile-worker";
 import pg from "pg";
+import { lockJobSchema } from "./queries.js";
 
 // One connection listens for new jobs; the others serve the workers and cron.
 const POOL_SIZE = 3;
@@ -9,8 +10,6 @@ const POOL_SIZE = 3;
 const CONCURRENT_JOB_COUNT = 2;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 const RESTART_DELAY_MS = SECOND_MS;
-// An arbitrary key for pg_advisory_xact_lock.
-const MIGRATION_LOCK_KEY = 7_994_070;
 
 function createJobLogger(logger) {
   return new Logger(() => (level, message) => {
@@ -36,7 +35,7 @@ export async function migrateJobSchema({ db, logger }) {
   try {
     // graphile-worker's first migration fails when two processes run it at once.
     await db.runTransaction(async (transaction) => {
-      await transaction.execute("SELECT pg_advisory_xact_lock($1)", [MIGRATION_LOCK_KEY]);
+      await lockJobSchema(transaction);
       await runMigrations({ pgPool, logger: createJobLogger(logger) });
     });
   } finally {

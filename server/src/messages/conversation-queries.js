@@ -1,3 +1,4 @@
+import { buildPracticeNameSql } from "../accounts/user-sql.js";
 import { isBlockedSql } from "../moderation/block-sql.js";
 import { RESPONSE_COLUMNS_SQL } from "../responses/response-sql.js";
 import { buildJsonObjectSql, buildVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
@@ -15,7 +16,7 @@ function selectConversationsSql(members) {
            json_build_object(
              'id', other_party.id::text,
              'name', CASE WHEN other_party.id = conversations.locum_id THEN other_party.display_name
-                     ELSE coalesce(other_party.practice_name, other_party.display_name) END
+                     ELSE ${buildPracticeNameSql("other_party")} END
            ) AS other_party,
            ${buildJsonObjectSql(buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" }))}
              AS vacancy,
@@ -78,24 +79,6 @@ export function findContactState(db, { vacancyId, locumId }) {
      FROM vacancies WHERE id = $1`,
     [vacancyId, locumId],
   );
-}
-
-const COUNT_BADGES = {
-  name: "count-badges",
-  text: `
-    SELECT
-      (SELECT coalesce(sum(unread_count), 0)::integer
-       FROM conversation_members WHERE user_id = $1 AND unread_count > 0
-      ) AS unread_messages,
-      (SELECT count(*)::integer
-       FROM vacancies JOIN responses ON responses.vacancy_id = vacancies.id
-       WHERE vacancies.client_id = $1 AND vacancies.removed_at IS NULL AND vacancies.end_at > $2
-         AND responses.status = 'sent'
-      ) AS new_responses`,
-};
-
-export function countBadges(db, userId, now) {
-  return db.queryRow(COUNT_BADGES, [userId, now]);
 }
 
 export async function findConversationId(db, { vacancyId, locumId }) {

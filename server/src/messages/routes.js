@@ -15,7 +15,8 @@ import {
 } from "@aflos/rules/schemas/messages";
 import { z } from "zod";
 import { buildPage, createPagingFields } from "../http/paging.js";
-import { countBadges, listConversations } from "./conversation-queries.js";
+import { countBadges } from "./badge-queries.js";
+import { listConversations } from "./conversation-queries.js";
 import { getConversation, openConversation } from "./open-conversation.js";
 import { getMessagePage, markConversationRead } from "./read-conversation.js";
 import { sendMessage } from "./send-message.js";

@@ -1,4 +1,6 @@
 // Users' ids are guessable, so a block must not reveal a name that the blocker could not see.
+import { buildPracticeNameSql } from "../accounts/user-sql.js";
+
 function hasContactedSql({ locumId, clientId }) {
   return `EXISTS (
     SELECT FROM conversation_members
@@ -40,7 +42,7 @@ export function listBlocks(db, { blockerId, cursor = ["infinity", 0], limit }) {
     `SELECT blocked_id AS user_id, blocks.created_at,
             CASE WHEN 'locum' = ANY(roles)
                   AND ${hasContactedSql({ locumId: "blocked_id", clientId: "$1" })}
-              THEN display_name ELSE coalesce(practice_name, display_name)
+              THEN display_name ELSE ${buildPracticeNameSql("users")}
             END AS name
      FROM blocks
      JOIN users ON users.id = blocked_id

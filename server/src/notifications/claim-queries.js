@@ -1,3 +1,5 @@
+import { buildPracticeNameSql } from "../accounts/user-sql.js";
+import { NEEDS_CONFIRMATION_SQL } from "../responses/response-sql.js";
 import { buildDistanceSql } from "../vacancies/distance-sql.js";
 import { buildMatchRuleSql } from "../vacancies/match-rule-sql.js";
 import { ACCEPTS_EMAIL_SQL } from "./channel-sql.js";
@@ -29,7 +31,7 @@ export async function listDueQueues(db, now) {
 const CLAIMED_VACANCIES_SQL = `
   SELECT vacancies.id::text, type, location_text AS "locationText", start_at AS "startAt",
          end_at AS "endAt", rate_per_hour AS "ratePerHour",
-         coalesce(clients.practice_name, clients.display_name) AS "practiceName",
+         ${buildPracticeNameSql("clients")} AS "practiceName",
          ${buildDistanceSql({ vacancy: "vacancies", locum: "users" })} AS "distanceKm"
   FROM vacancies
   JOIN users AS clients ON clients.id = vacancies.client_id
@@ -57,7 +59,7 @@ const CLAIM_DELIVERIES = `
   SELECT claimed.*, users.email, users.language, users.deleted_at IS NOT NULL AS is_user_deleted,
          ${ACCEPTS_EMAIL_SQL} AS accepts_email, preferences.notify_push,
          (SELECT display_name FROM users WHERE id = claimed.locum_id) AS locum_name,
-         (SELECT confirmed_version < terms_version AND responses.status <> 'accepted'
+         (SELECT ${NEEDS_CONFIRMATION_SQL}
           FROM responses JOIN vacancies ON vacancies.id = responses.vacancy_id
           WHERE responses.locum_id = claimed.locum_id AND vacancy_id = claimed.vacancy_ids[1]
          ) AS needs_confirmation,

@@ -1,7 +1,7 @@
 // Fragments for the statements that send and read messages. Every argument is an SQL expression.
 
 // Lets a recipient who has the conversation on screen read the message before a notice goes out.
-export const MESSAGE_NOTICE_DELAY_SECONDS = 3;
+const MESSAGE_NOTICE_DELAY_SECONDS = 3;
 
 /** Queues a notice per row of `from`, unless there has been one since the recipient last read. */
 export function queueMessageNoticeSql({ from, conversationId, recipientId, now }) {

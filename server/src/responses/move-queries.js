@@ -1,5 +1,6 @@
 // Every move locks the vacancy, then the locum's users row, and only then changes the response.
 // Any other order deadlocks, and without the second lock two clients can book one locum at once.
+import { isActiveUserSql } from "../accounts/user-sql.js";
 import { isBlockedSql } from "../moderation/block-sql.js";
 import { IS_WAITING_SQL, RESPONSE_COLUMNS_SQL } from "./response-sql.js";
 
@@ -14,7 +15,7 @@ export function lockVacancies(transaction, vacancyIds) {
 
 export function lockUsers(transaction, userIds) {
   return transaction.queryRows(
-    `SELECT 'locum' = ANY (roles) AND deleted_at IS NULL AND suspended_at IS NULL AS is_bookable
+    `SELECT 'locum' = ANY (roles) AND ${isActiveUserSql("users")} AS is_bookable
      FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
     [userIds],
   );

@@ -5,6 +5,14 @@ import { formatInstantSql } from "../db/instant-sql.js";
 
 export const IS_WAITING_SQL = `responses.status IN ('${WAITING_STATUSES.join("', '")}')`;
 
+export const NEEDS_CONFIRMATION_SQL = `
+  ${IS_WAITING_SQL} AND responses.confirmed_version < vacancies.terms_version`;
+
+/** True while a response counts as new on its posting and on the client's tab. */
+export function isNewResponseSql(now) {
+  return `responses.status = 'sent' AND vacancies.removed_at IS NULL AND vacancies.end_at > ${now}`;
+}
+
 /** True until the booked shift ends. Phone numbers are shared only while this holds. */
 export function buildActiveBookingSql(now) {
   return `(responses.status = 'accepted' AND vacancies.end_at > ${now})`;
@@ -51,8 +59,7 @@ export const RESPONSE_COLUMNS_SQL = `
   ${formatInstantSql("responses.viewed_at")} AS "viewedAt",
   ${formatInstantSql("responses.accepted_at")} AS "acceptedAt",
   responses.end_reason AS "endReason",
-  ${IS_WAITING_SQL} AND responses.confirmed_version < vacancies.terms_version
-    AS "needsConfirmation",
+  ${NEEDS_CONFIRMATION_SQL} AS "needsConfirmation",
   ${IS_WAITING_SQL} AND EXISTS (SELECT ${buildOverlappingBookingsSql("responses.locum_id")})
     AS "overlapsBooking"`;
 

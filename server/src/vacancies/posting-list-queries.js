@@ -1,4 +1,5 @@
 import { POSTING_GROUPS } from "@aflos/rules/postings";
+import { IS_WAITING_SQL, isNewResponseSql } from "../responses/response-sql.js";
 import { buildVacancyColumnsSql } from "./vacancy-sql.js";
 
 const RECENT_LOCATION_COUNT = 5;
@@ -32,11 +33,11 @@ export function findPostings(db, { clientId, now, period, cursor = [0, 0, 0], ro
      JOIN vacancies ON vacancies.id = page.id
      LEFT JOIN alert_counts ON alert_counts.vacancy_id = page.id
      CROSS JOIN LATERAL (
-       SELECT count(*) FILTER (WHERE responses.status = 'sent' AND end_at > $2)::int
+       SELECT count(*) FILTER (WHERE ${isNewResponseSql("$2")})::int
                 AS new_response_count,
               count(*)::int AS waiting_response_count
        FROM responses
-       WHERE responses.vacancy_id = page.id AND responses.status IN ('sent', 'viewed')
+       WHERE responses.vacancy_id = page.id AND ${IS_WAITING_SQL}
      ) AS response_counts
      ORDER BY page.group_index, page.sort_time, page.id`,
     [clientId, now, ...cursor, rowLimit],

@@ -109,13 +109,3 @@ export async function markEndedVacanciesExpired(db, now) {
   );
   return rows.map((row) => row.id);
 }
-
-/** Resolves with `{ recordIds }`. An unused key gets an empty hash, which matches no payload. */
-export function reserveIdempotencyKey(db, userId, key) {
-  return db.queryRow(
-    `INSERT INTO idempotency_keys (user_id, key, payload_hash) VALUES ($1, $2, '')
-     ON CONFLICT (user_id, key) DO UPDATE SET key = excluded.key
-     RETURNING record_ids`,
-    [userId, key],
-  );
-}

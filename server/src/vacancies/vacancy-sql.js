@@ -1,6 +1,7 @@
 // Select lists whose columns have the API's names and JSON types, so that they serve both as rows
 // and inside to_json. Ids and instants are text: qualify a column to sort on its stored value.
 import { MAX_SHIFT_HOURS } from "@aflos/rules/limits";
+import { buildPracticeNameSql } from "../accounts/user-sql.js";
 import { formatInstantSql } from "../db/instant-sql.js";
 import { buildDistanceSql } from "./distance-sql.js";
 
@@ -10,7 +11,7 @@ export function isActiveVacancySql(now) {
 }
 
 /** An open vacancy is expired as soon as it ends, also before the sweep has stored that. */
-export function buildCurrentStatusSql({ vacancy, now }) {
+function buildCurrentStatusSql({ vacancy, now }) {
   return `
     CASE WHEN ${vacancy}.status = 'open' AND ${vacancy}.end_at <= ${now}
       THEN 'expired' ELSE ${vacancy}.status
@@ -25,7 +26,7 @@ export function buildVacancyColumnsSql({ vacancy, now }) {
   return `
     ${vacancy}.id::text AS "id",
     ${vacancy}.client_id::text AS "clientId",
-    (SELECT coalesce(practice.practice_name, practice.display_name)
+    (SELECT ${buildPracticeNameSql("practice")}
      FROM users AS practice WHERE practice.id = ${vacancy}.client_id) AS "practiceName",
     ${vacancy}.type,
     ${vacancy}.location_text AS "locationText",
