@@ -3,7 +3,7 @@ import { errorSchema } from "@aflos/rules/schemas/common";
 import { z } from "zod";
 import { API_ROUTES } from "../../server/src/api-routes.js";
 
-export function findRoute(method, path) {
+function findRoute(method, path) {
   const [pathname] = path.split("?");
   return API_ROUTES.find(
     (route) =>

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MINUTE_MS } from "@aflos/rules/limits";
 import { suspendAccount } from "../../../server/src/moderation/suspend-account.js";
+import { createConversation } from "../../support/conversations.js";
 import { enablePush } from "../../support/enable-push.js";
 import { bookLocum, publishVacancy, respondToVacancy } from "../../support/fixtures.js";
 import { startTestServer } from "../../support/test-server.js";
@@ -29,15 +30,8 @@ async function createBookingWithEmailOff() {
   return { ...posting, booking: await bookLocum(posting) };
 }
 
-async function createConversation() {
-  const posting = await createPosting();
-  const { id } = await posting.locum.api.post("/conversations", { vacancyId: posting.vacancy.id });
-  return {
-    ...posting,
-    path: `conversations/${id}`,
-    sendMessage: (user, body = "Hello") => user.api.post(`/conversations/${id}/messages`, { body }),
-    markRead: (user, { seq }) => user.api.post(`/conversations/${id}/read`, { seq }),
-  };
+async function createEmptyConversation() {
+  return createConversation(server, { locum: await createLocum() });
 }
 
 async function deliverAll() {
@@ -57,7 +51,7 @@ async function assertNotices(action, expectedNotices) {
     .map(({ recipient, subject, text }) => [
       recipient,
       subject.split(":")[0],
-      /app\/(\S+)/.exec(text)[1],
+      /\/app(\S+)/.exec(text)[1],
     ]);
   const expected = expectedNotices.map(([user, heading, path]) => [user.email, heading, path]);
   assert.deepEqual(notices.sort(), expected.sort());
@@ -67,7 +61,7 @@ test("a new response tells the client", async () => {
   const { client, locum, vacancy } = await createPosting();
   await assertNotices(
     () => respondToVacancy(locum, vacancy, { message: "I know your post." }),
-    [[client, "New response", `postings/${vacancy.id}`]],
+    [[client, "New response", `/postings/${vacancy.id}`]],
   );
 });
 
@@ -96,7 +90,7 @@ for (const [status, heading] of [
     const { client, locum, vacancy, response } = await createResponse();
     await assertNotices(
       () => client.api.patch(`/responses/${response.id}`, { status }),
-      [[locum, heading, `vacancies/${vacancy.id}`]],
+      [[locum, heading, `/vacancies/${vacancy.id}`]],
     );
   });
 }
@@ -105,7 +99,7 @@ test("a withdrawn booking is mailed to the client although e-mail is off", async
   const { client, locum, vacancy, booking } = await createBookingWithEmailOff();
   await assertNotices(
     () => locum.api.patch(`/responses/${booking.id}`, { status: "withdrawn" }),
-    [[client, "Your locum has withdrawn", `postings/${vacancy.id}`]],
+    [[client, "Your locum has withdrawn", `/postings/${vacancy.id}`]],
   );
 });
 
@@ -113,7 +107,7 @@ test("a released booking is mailed to the locum although e-mail is off", async (
   const { client, locum, vacancy, booking } = await createBookingWithEmailOff();
   await assertNotices(
     () => client.api.post(`/responses/${booking.id}/release`, { reason: "Roster changed" }),
-    [[locum, "Your shift is cancelled", `vacancies/${vacancy.id}`]],
+    [[locum, "Your shift is cancelled", `/vacancies/${vacancy.id}`]],
   );
 });
 
@@ -122,7 +116,7 @@ test("a withdrawn booking is mailed to a suspended client", async () => {
   await suspendAccount(server.context, client.id);
   await assertNotices(
     () => locum.api.patch(`/responses/${booking.id}`, { status: "withdrawn" }),
-    [[client, "Your locum has withdrawn", `postings/${vacancy.id}`]],
+    [[client, "Your locum has withdrawn", `/postings/${vacancy.id}`]],
   );
 });
 
@@ -137,7 +131,7 @@ test("a booked locum's account deletion is mailed to the client, without the nam
   const { client, locum, vacancy } = await createBookingWithEmailOff();
   await assertNotices(
     () => locum.api.delete("/account", { password: locum.password }),
-    [[client, "Your locum has withdrawn", `postings/${vacancy.id}`]],
+    [[client, "Your locum has withdrawn", `/postings/${vacancy.id}`]],
   );
   assert.ok(!server.inbox.mails.at(-1).html.includes(locum.displayName));
 });
@@ -146,7 +140,7 @@ test("a client's account deletion is mailed to the booked locum", async () => {
   const { client, locum, vacancy } = await createBookingWithEmailOff();
   await assertNotices(
     () => client.api.delete("/account", { password: client.password }),
-    [[locum, "Your shift is cancelled", `vacancies/${vacancy.id}`]],
+    [[locum, "Your shift is cancelled", `/vacancies/${vacancy.id}`]],
   );
 });
 
@@ -158,7 +152,7 @@ for (const [description, changes, heading] of [
     const { client, locum, vacancy } = await createResponse();
     await assertNotices(
       () => client.api.patch(`/vacancies/${vacancy.id}`, changes),
-      [[locum, heading, `vacancies/${vacancy.id}`]],
+      [[locum, heading, `/vacancies/${vacancy.id}`]],
     );
   });
 }
@@ -168,7 +162,7 @@ test("a raised rate tells the booked locum", async () => {
   await bookLocum({ client, locum, vacancy });
   await assertNotices(
     () => client.api.patch(`/vacancies/${vacancy.id}`, { ratePerHour: 150 }),
-    [[locum, "Shift changed", `vacancies/${vacancy.id}`]],
+    [[locum, "Shift changed", `/vacancies/${vacancy.id}`]],
   );
 });
 
@@ -176,7 +170,7 @@ test("deleting a posting tells the waiting responders", async () => {
   const { client, locum, vacancy } = await createResponse();
   await assertNotices(
     () => client.api.delete(`/vacancies/${vacancy.id}`),
-    [[locum, "Posting removed", `vacancies/${vacancy.id}`]],
+    [[locum, "Posting removed", `/vacancies/${vacancy.id}`]],
   );
 });
 
@@ -187,8 +181,8 @@ test("filling the last position tells the reserves", async () => {
   await assertNotices(
     () => client.api.patch(`/responses/${response.id}`, { status: "accepted" }),
     [
-      [locum, "You are accepted", `vacancies/${vacancy.id}`],
-      [reserve, "Position filled", `vacancies/${vacancy.id}`],
+      [locum, "You are accepted", `/vacancies/${vacancy.id}`],
+      [reserve, "Position filled", `/vacancies/${vacancy.id}`],
     ],
   );
 });
@@ -198,12 +192,12 @@ test("reopening tells the reserves", async () => {
   await bookLocum({ client, locum: await createLocum(), vacancy });
   await assertNotices(
     () => client.api.patch(`/vacancies/${vacancy.id}`, { positions: 2 }),
-    [[reserve, "Shift reopened", `vacancies/${vacancy.id}`]],
+    [[reserve, "Shift reopened", `/vacancies/${vacancy.id}`]],
   );
 });
 
 test("a new message tells the other side, without its text", async () => {
-  const { client, locum, path, sendMessage } = await createConversation();
+  const { client, locum, path, sendMessage } = await createEmptyConversation();
   const deviceToken = await enablePush(client);
 
   await assertNotices(
@@ -217,21 +211,24 @@ test("a new message tells the other side, without its text", async () => {
 });
 
 test("a message that is read at once causes no notice", async () => {
-  const { client, locum, sendMessage, markRead } = await createConversation();
-  await assertNotices(async () => markRead(client, await sendMessage(locum)), []);
+  const { client, locum, sendMessage, markRead } = await createEmptyConversation();
+  await assertNotices(async () => markRead(client, (await sendMessage(locum, "Hello")).seq), []);
 });
 
 test("a second unread message causes no second notice", async () => {
-  const { locum, sendMessage } = await createConversation();
-  await sendMessage(locum);
-  await assertNotices(() => sendMessage(locum), []);
+  const { locum, sendMessage } = await createEmptyConversation();
+  await sendMessage(locum, "Hello");
+  await assertNotices(() => sendMessage(locum, "Hello"), []);
 });
 
 test("a message after reading causes a notice again", async () => {
-  const { client, locum, path, sendMessage, markRead } = await createConversation();
-  const firstMessage = await sendMessage(locum);
+  const { client, locum, path, sendMessage, markRead } = await createEmptyConversation();
+  const firstMessage = await sendMessage(locum, "Hello");
   await deliverAll();
-  await markRead(client, firstMessage);
+  await markRead(client, firstMessage.seq);
 
-  await assertNotices(() => sendMessage(locum), [[client, "New message from Sanne Visser", path]]);
+  await assertNotices(
+    () => sendMessage(locum, "Hello"),
+    [[client, "New message from Sanne Visser", path]],
+  );
 });

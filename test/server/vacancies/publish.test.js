@@ -3,6 +3,7 @@ import { after, before, beforeEach, test } from "node:test";
 import { buildVacancyInput, publishVacancy } from "../../support/fixtures.js";
 import { TEST_START_TIME } from "../../support/test-clock.js";
 import { startTestServer } from "../../support/test-server.js";
+import { countVacancies, requestPublish } from "./support.js";
 
 let server;
 let client;
@@ -13,15 +14,6 @@ beforeEach(async () => {
   server.clock.setTime(TEST_START_TIME);
   client = await server.createClient();
 });
-
-function requestPublish(overrides, idempotencyKey) {
-  const headers = idempotencyKey && { "Idempotency-Key": idempotencyKey };
-  return client.api.request("POST", "/vacancies", buildVacancyInput(overrides), headers);
-}
-
-function countVacancies() {
-  return server.db.execute("SELECT FROM vacancies WHERE client_id = $1", [client.id]);
-}
 
 test("a published vacancy is open and holds the submitted fields", async () => {
   const { id, createdAt, updatedAt, ...vacancy } = await publishVacancy(client);
@@ -68,11 +60,11 @@ const INVALID_INPUTS = [
 
 for (const [description, overrides, expectedField] of INVALID_INPUTS) {
   test(`${description} is an error on ${expectedField}`, async () => {
-    const { status, body } = await requestPublish(overrides);
+    const { status, body } = await requestPublish(client, overrides);
 
     assert.equal(status, 400);
     assert.deepEqual(Object.keys(body.fields), [expectedField]);
-    assert.equal(await countVacancies(), 0);
+    assert.equal(await countVacancies(server, client), 0);
   });
 }
 
@@ -104,39 +96,39 @@ test("an offset beyond PostgreSQL's range is converted", async () => {
 });
 
 test("concurrent requests with one Idempotency-Key publish one vacancy", async () => {
-  const results = await Promise.all([1, 2, 3].map(() => requestPublish({}, "draft-1")));
+  const results = await Promise.all([1, 2, 3].map(() => requestPublish(client, {}, "draft-1")));
 
   assert.equal(new Set(results.map((result) => result.body.id)).size, 1);
-  assert.equal(await countVacancies(), 1);
+  assert.equal(await countVacancies(server, client), 1);
 });
 
 test("a retry after the start has passed returns the first vacancy", async () => {
-  const first = await requestPublish({}, "draft-1");
+  const first = await requestPublish(client, {}, "draft-1");
   server.clock.setTime("2027-01-13T01:00:00+01:00");
 
-  const retry = await requestPublish({}, "draft-1");
+  const retry = await requestPublish(client, {}, "draft-1");
 
   assert.deepEqual(retry.body, first.body);
 });
 
 test("an Idempotency-Key with another body is refused", async () => {
-  await requestPublish({}, "draft-1");
+  await requestPublish(client, {}, "draft-1");
 
-  const { status, body } = await requestPublish({ ratePerHour: 140 }, "draft-1");
+  const { status, body } = await requestPublish(client, { ratePerHour: 140 }, "draft-1");
 
   assert.deepEqual([status, body.error], [422, "idempotency_key_reused"]);
 });
 
 test("a refused request leaves its Idempotency-Key unused", async () => {
-  await requestPublish({ endAt: "2027-01-12T08:00:00+01:00" }, "draft-1");
+  await requestPublish(client, { endAt: "2027-01-12T08:00:00+01:00" }, "draft-1");
 
-  const corrected = await requestPublish({}, "draft-1");
+  const corrected = await requestPublish(client, {}, "draft-1");
 
   assert.equal(corrected.status, 201);
 });
 
 test("revoking a used key returns the vacancy that it published", async () => {
-  const published = await requestPublish({}, "draft-1");
+  const published = await requestPublish(client, {}, "draft-1");
 
   const { vacancy } = await client.api.post("/postings/revoke-key", { idempotencyKey: "draft-1" });
 
@@ -146,7 +138,7 @@ test("revoking a used key returns the vacancy that it published", async () => {
 test("a request that arrives after its key was revoked publishes nothing", async () => {
   const { vacancy } = await client.api.post("/postings/revoke-key", { idempotencyKey: "draft-1" });
 
-  const delayed = await requestPublish({}, "draft-1");
+  const delayed = await requestPublish(client, {}, "draft-1");
 
-  assert.deepEqual([vacancy, delayed.status, await countVacancies()], [null, 422, 0]);
+  assert.deepEqual([vacancy, delayed.status, await countVacancies(server, client)], [null, 422, 0]);
 });

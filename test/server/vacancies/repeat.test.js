@@ -6,6 +6,7 @@ import { insertVacancies } from "../../../server/src/vacancies/queries.js";
 import { bookLocum, buildVacancyInput, publishVacancy } from "../../support/fixtures.js";
 import { TEST_START_TIME } from "../../support/test-clock.js";
 import { startTestServer } from "../../support/test-server.js";
+import { countVacancies, requestPublish } from "./support.js";
 
 const WINTER_EVENING = { startAt: "2027-03-20T17:00:00+01:00", endAt: "2027-03-20T23:00:00+01:00" };
 
@@ -21,14 +22,6 @@ beforeEach(async () => {
 
 function requestRepeat(vacancy, body, headers) {
   return client.api.request("POST", `/vacancies/${vacancy.id}/repeat`, body, headers);
-}
-
-function requestPublish() {
-  return client.api.request("POST", "/vacancies", buildVacancyInput());
-}
-
-function countVacancies() {
-  return server.db.execute("SELECT FROM vacancies WHERE client_id = $1", [client.id]);
 }
 
 function listDates(dateCount) {
@@ -100,7 +93,7 @@ test("one date in the past publishes nothing and is named", async () => {
   const { body } = await requestRepeat(vacancy, { dates: ["2027-02-01", "2027-01-07"] });
 
   assert.equal(body.fields.dates, "On Thu 7 Jan this shift would start in the past.");
-  assert.equal(await countVacancies(), 1);
+  assert.equal(await countVacancies(server, client), 1);
 });
 
 test("a date on which the start time does not exist is refused", async () => {
@@ -119,7 +112,7 @@ test("a retry with the same Idempotency-Key returns the same copies", async () =
   const retry = await requestRepeat(vacancy, { dates: listDates(3) }, headers);
 
   assert.deepEqual(retry.body, first.body);
-  assert.equal(await countVacancies(), 4);
+  assert.equal(await countVacancies(server, client), 4);
 });
 
 test("repeating from a stale version is refused", async () => {
@@ -139,7 +132,7 @@ test("another client's vacancy cannot be repeated", async () => {
 test("concurrent requests cannot exceed 500 postings a day", async () => {
   await insertVacanciesToday(498);
 
-  const results = await Promise.all([1, 2, 3, 4].map(requestPublish));
+  const results = await Promise.all([1, 2, 3, 4].map(() => requestPublish(client)));
 
   assert.deepEqual(results.map(({ status }) => status).sort(), [201, 201, 429, 429]);
 });
@@ -150,16 +143,16 @@ test("a repeat that would exceed the daily limit publishes nothing", async () =>
   const { status } = await requestRepeat({ id }, { dates: listDates(3) });
 
   assert.equal(status, 429);
-  assert.equal(await countVacancies(), 498);
+  assert.equal(await countVacancies(server, client), 498);
 });
 
 test("the daily limit lasts until Dutch midnight", async () => {
   await insertVacanciesToday(500);
   server.clock.setTime("2027-01-08T23:00:00+01:00");
-  const refusal = await requestPublish();
+  const refusal = await requestPublish(client);
   assert.equal(Math.round(refusal.headers.get("Retry-After") / 60), 60);
 
   server.clock.setTime("2027-01-09T00:00:00+01:00");
 
-  assert.equal((await requestPublish()).status, 201);
+  assert.equal((await requestPublish(client)).status, 201);
 });
