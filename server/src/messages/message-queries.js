@@ -34,6 +34,27 @@ export async function listMessages(db, { conversationId, afterSeq, beforeSeq, li
   return rows.map((row) => row.message);
 }
 
+/** Resolves with the client's first unread text message, if it follows the "responded" line. */
+export function findUnreadResponseMessage(db, { vacancyId, locumId }) {
+  return db.queryRow(
+    `SELECT conversations.id AS conversation_id, reader.user_id AS reader_id, first_unread.seq
+     FROM conversations
+     JOIN conversation_members AS reader
+       ON reader.conversation_id = conversations.id AND reader.user_id = conversations.client_id
+     CROSS JOIN LATERAL (
+       SELECT seq FROM messages
+       WHERE conversation_id = conversations.id AND seq > reader.read_seq
+         AND sender_id = $2 AND kind = 'text'
+       ORDER BY seq LIMIT 1
+     ) AS first_unread
+     JOIN messages AS status_line
+       ON status_line.conversation_id = conversations.id AND status_line.seq = first_unread.seq - 1
+     WHERE conversations.vacancy_id = $1 AND conversations.locum_id = $2
+       AND status_line.kind = 'responded'`,
+    [vacancyId, locumId],
+  );
+}
+
 // last_seq comes from the statement's snapshot, so every message up to new_read_seq is visible.
 // The lock yields the latest member row, whose unread_count includes concurrent messages.
 const MARK_READ = {

@@ -2,7 +2,7 @@ import { LIVE_EVENTS } from "@aflos/rules/live-events";
 import { requireFound } from "../http/api-error.js";
 import { buildPage } from "../http/paging.js";
 import { findMembership } from "./conversation-queries.js";
-import { listMessages, markMessagesRead } from "./message-queries.js";
+import { findUnreadResponseMessage, listMessages, markMessagesRead } from "./message-queries.js";
 
 /** A cursor is `{ afterSeq }` or `{ beforeSeq }`, so it continues in its own direction. */
 export async function getMessagePage({ db }, { userId, conversationId, after, cursor, limit }) {
@@ -27,4 +27,10 @@ export async function markConversationRead({ db, clock, live }, { readerId, conv
     live.emitToUsers([readerId, membership.otherPartyId], LIVE_EVENTS.conversationRead, payload);
   }
   return readState;
+}
+
+/** Marks the thread's copy of `response.message` as read, unless an earlier message is unread. */
+export async function markResponseMessageRead(context, response) {
+  const readMark = response.message && (await findUnreadResponseMessage(context.db, response));
+  if (readMark) await markConversationRead(context, readMark);
 }

@@ -6,6 +6,7 @@ import {
   RESPONSE_MOVES,
 } from "@aflos/rules/response-moves";
 import { ApiError, requireFound } from "../http/api-error.js";
+import { markResponseMessageRead } from "../messages/read-conversation.js";
 import { announceMove } from "./announce-move.js";
 import {
   findResponse,
@@ -58,6 +59,11 @@ async function applyMove(context, transaction, request) {
  * Makes `move`, a key of RESPONSE_MOVES, as `userId` and resolves with the response.
  * "withdraw" and "release" take a `reason`; "confirm" takes the `version` that the locum saw.
  */
-export function moveResponse(context, request) {
-  return context.db.runTransaction((transaction) => applyMove(context, transaction, request));
+export async function moveResponse(context, request) {
+  const response = await context.db.runTransaction((transaction) =>
+    applyMove(context, transaction, request),
+  );
+  if (RESPONSE_MOVES[request.move].party === "client")
+    await markResponseMessageRead(context, response);
+  return response;
 }
