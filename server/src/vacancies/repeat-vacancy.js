@@ -18,7 +18,8 @@ async function publishCopies(
   requireCurrentVersion(original, version);
   requireNoIssues(listRepeatIssues(original, dates, { now, language }));
 
-  const postings = dates.map((date) => ({
+  // The feed orders equal creation times by descending id, so the soonest date is inserted last.
+  const postings = dates.toReversed().map((date) => ({
     ...pickPostingFields(original),
     ...getRepeatedPeriod(original, date),
   }));

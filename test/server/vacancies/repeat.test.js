@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, beforeEach, test } from "node:test";
 import { getTotalPay } from "@aflos/rules/money";
-import { addCalendarDays, getDurationHours } from "@aflos/rules/time";
+import { addCalendarDays, getDurationHours, toDutchDate } from "@aflos/rules/time";
 import { insertVacancies } from "../../../server/src/vacancies/queries.js";
 import { bookLocum, buildVacancyInput, publishVacancy } from "../../support/fixtures.js";
 import { TEST_START_TIME } from "../../support/test-clock.js";
@@ -155,4 +155,20 @@ test("the daily limit lasts until Dutch midnight", async () => {
   server.clock.setTime("2027-01-09T00:00:00+01:00");
 
   assert.equal((await requestPublish(client)).status, 201);
+});
+
+test("the feed lists dates that were published together soonest first", async () => {
+  const vacancy = await publishVacancy(client, WINTER_EVENING);
+  await requestRepeat(vacancy, { dates: listDates(3) });
+  const locum = await server.createLocum();
+  await server.db.execute("UPDATE vacancies SET status = 'closed' WHERE client_id <> $1", [
+    client.id,
+  ]);
+
+  const { items } = await locum.api.get("/vacancies?matching=me&limit=3");
+
+  assert.deepEqual(
+    items.map(({ startAt }) => toDutchDate(startAt)),
+    listDates(3),
+  );
 });
