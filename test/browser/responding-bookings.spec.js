@@ -3,6 +3,7 @@ import { bookLocum, publishVacancy, respondToVacancy } from "../support/fixtures
 import { expect, getVisibleText, test } from "./support/fixtures.js";
 import { swipeLeft } from "./support/gestures.js";
 import { acceptResponse, createShift, getButton, getExactText } from "./support/responding.js";
+import { getCardByRate, insertNumberedVacancies } from "./support/vacancy-cards.js";
 
 function getCards(page) {
   return page.getByRole("button", { name: /^Night shift/ });
@@ -140,4 +141,21 @@ test("the calendar link works until it is switched off", async ({ server, openAp
   await getButton(page, "Switch off").click();
   await expect(page.getByRole("alert")).toHaveText("Link switched off");
   expect((await fetch(url)).status).toBe(404);
+});
+
+test("Waiting for you lists a posting until its response is decided", async ({
+  server,
+  openApp,
+}) => {
+  const client = await server.createClient();
+  const vacancyIds = await insertNumberedVacancies(server, client, 60);
+  await respondToVacancy(await server.createLocum(), { id: vacancyIds.at(-1) });
+  const page = await openApp(client, "postings");
+
+  await page.getByRole("radio", { name: "Waiting for you" }).click();
+  await getCardByRate(page, 160).click();
+  await acceptResponse(page);
+  await getButton(page, "Back").click();
+
+  await expect(page.getByText("Nobody is waiting")).toBeVisible();
 });

@@ -6,6 +6,8 @@ import { useDrafts } from "./useDrafts";
 import { usePagedQuery } from "./usePagedQuery";
 
 const PAGE_SIZE = 50;
+// Fewer postings than this fit one screen.
+const MIN_POSTING_COUNT_FOR_FILTER = 6;
 const ALERT_COUNT_POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 function getPollInterval({ state }) {
@@ -14,11 +16,11 @@ function getPollInterval({ state }) {
   return isAlerting && state.status === "success" ? ALERT_COUNT_POLL_INTERVAL_MS : false;
 }
 
-function usePostingsOfPeriod(period, options) {
+function usePostings(filters, options) {
   return usePagedQuery({
-    queryKey: ["postings", period],
+    queryKey: ["postings", "list", filters],
     path: "/vacancies",
-    params: { posted: "me", period, limit: PAGE_SIZE },
+    params: { posted: "me", limit: PAGE_SIZE, ...filters },
     ...options,
   });
 }
@@ -49,8 +51,8 @@ function listUpcomingRows(postings, counts) {
 export function useMyPostings() {
   const [isPastShown, setIsPastShown] = useState(false);
   const drafts = useDrafts();
-  const upcoming = usePostingsOfPeriod("upcoming", { refetchInterval: getPollInterval });
-  const past = usePostingsOfPeriod("past", { enabled: isPastShown });
+  const upcoming = usePostings({ period: "upcoming" }, { refetchInterval: getPollInterval });
+  const past = usePostings({ period: "past" }, { enabled: isPastShown });
   const { data: counts, refetch: refetchCounts } = useQuery({
     queryKey: ["postings", "counts"],
     queryFn: ({ signal }) => api.get("/postings/counts", { signal }),
@@ -78,6 +80,12 @@ export function useMyPostings() {
   return {
     rows,
     query: { ...lastSectionQuery, refetch },
+    isFilterable: upcoming.items.length >= MIN_POSTING_COUNT_FOR_FILTER,
     togglePast: () => setIsPastShown((isShown) => !isShown),
   };
+}
+
+/** The upcoming postings with a response that awaits the client's decision. */
+export function useWaitingPostings() {
+  return usePostings({ period: "upcoming", responses: "waiting" });
 }

@@ -9,6 +9,7 @@ import { countPostingsByGroup, findPostings } from "./posting-list-queries.js";
 export const postingsQuerySchema = z.strictObject({
   posted: z.literal("me"),
   period: z.enum(["all", "upcoming", "past"]).default("all"),
+  responses: z.literal("waiting").optional(),
   ...createPagingFields(z.tuple([z.int32(), z.number(), idSchema])),
 });
 
@@ -19,12 +20,14 @@ function toPosting({ groupIndex, sortTime, alertedCount, ...posting }) {
 }
 
 /** Lists by group; upcoming postings soonest first, past ones most recent first. */
-export async function listPostings({ db, clock }, { caller, query: { period, cursor, limit } }) {
+export async function listPostings({ db, clock }, { caller, query }) {
+  const { period, responses, cursor, limit } = query;
   requireRole(caller, "client");
   const rows = await findPostings(db, {
     clientId: caller.id,
     now: clock.now(),
     period,
+    responses,
     cursor,
     rowLimit: limit + 1,
   });

@@ -12,14 +12,24 @@ const GROUP_INDEX = `array_position('{${POSTING_GROUPS}}'::text[], ${GROUP})`;
 // Negated for past postings, which are listed most recent first.
 const SORT_TIME = "date_part('epoch', start_at) * CASE WHEN end_at <= $2 THEN -1 ELSE 1 END";
 const PERIOD_CONDITIONS = { all: "true", upcoming: "end_at > $2", past: "end_at <= $2" };
+// A viewed response to a filled or closed posting needs no decision.
+const HAS_WAITING_RESPONSES = `EXISTS (
+  SELECT FROM responses
+  WHERE responses.vacancy_id = vacancies.id
+    AND (responses.status = 'sent' OR (responses.status = 'viewed' AND vacancies.status = 'open'))
+)`;
 
 /** `cursor` is the `[groupIndex, sortTime, id]` of the last row already listed. */
-export function findPostings(db, { clientId, now, period, cursor = [0, 0, 0], rowLimit }) {
+export function findPostings(
+  db,
+  { clientId, now, period, responses, cursor = [0, 0, 0], rowLimit },
+) {
   return db.queryRows(
     `WITH page AS (
        SELECT id, ${GROUP_INDEX} AS group_index, ${SORT_TIME} AS sort_time
        FROM vacancies
        WHERE client_id = $1 AND removed_at IS NULL AND ${PERIOD_CONDITIONS[period]}
+         AND ${responses === "waiting" ? HAS_WAITING_RESPONSES : "true"}
          AND (${GROUP_INDEX}, ${SORT_TIME}, id) > ($3, $4, $5)
        ORDER BY group_index, sort_time, id
        LIMIT $6
