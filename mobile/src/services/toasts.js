@@ -13,6 +13,9 @@ export function showToast(text, { type = "success", onPress } = {}) {
   Toast.show({
     type,
     text1: text,
+    // A confirmation must not cover the header that shows its result. The keyboard
+    // may be open during the other types.
+    position: type === "success" ? "bottom" : "top",
     visibilityTime: DURATION_MS[type],
     onPress() {
       Toast.hide();

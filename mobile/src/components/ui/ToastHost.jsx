@@ -10,6 +10,8 @@ import { Text } from "./Text";
 // Clears the header's title row, so that Back stays in reach.
 const TOP_OFFSET = 72;
 const OFFLINE_BANNER_HEIGHT = 34;
+// Clears the tab bar and a Footer's buttons.
+const BOTTOM_OFFSET = 88;
 
 const APPEARANCES = {
   success: { icon: CircleCheckIcon, tint: "green" },
@@ -43,5 +45,11 @@ const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToa
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const bannerHeight = useIsOnline() ? 0 : OFFLINE_BANNER_HEIGHT;
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET + bannerHeight} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + TOP_OFFSET + bannerHeight}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
 }
