@@ -1,4 +1,4 @@
-import { publishVacancy } from "../support/fixtures.js";
+import { publishVacancy, respondToVacancy } from "../support/fixtures.js";
 import { expect, getVisibleText, submitSignIn, test } from "./support/fixtures.js";
 
 test("a link opened while signed out continues after sign-in, and Back leads to the Feed", async ({
@@ -95,4 +95,29 @@ test("the browser's Back asks before it discards a form", async ({ server, openA
 test("a malformed link opens the first tab", async ({ server, openApp }) => {
   const page = await openApp(await server.createLocum(), "vacancies/not-an-id");
   await expect(page).toHaveURL("feed");
+});
+
+test("Back returns the keyboard focus to the card that was opened", async ({ server, openApp }) => {
+  await publishVacancy(await server.createClient());
+  const page = await openApp(await server.createLocum(), "feed");
+  const card = page.getByRole("button", { name: /^Night shift/ });
+
+  await card.press("Enter");
+  await page.getByRole("button", { name: "Back" }).press("Enter");
+
+  await expect(card).toBeFocused();
+});
+
+test("an account with both roles sees its new responses while on the locum's tabs", async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser({ roles: ["locum", "client"] });
+  await respondToVacancy(await server.createLocum(), await publishVacancy(user));
+  const page = await openApp(user, "feed");
+
+  await page.getByRole("tab", { name: "Profile, 1 new" }).click();
+  await page.getByRole("radio", { name: "Client 1" }).click();
+
+  await expect(page.getByRole("tab", { name: "Postings, 1 new" })).toBeVisible();
 });

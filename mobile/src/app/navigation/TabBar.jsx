@@ -26,9 +26,14 @@ const TABS = {
   Profile: { icon: UserRoundIcon },
 };
 
-function Tab({ name, badges, isSelected, onPress }) {
+// Without the Postings tab, its count shows on Profile, which has the role switch.
+const LOCUM_TABS = { ...TABS, Profile: { ...TABS.Profile, badge: "newResponses" } };
+
+// Puts the bar before an endless list in the browser's tab order; see global.css.
+const TAB_ORDER_STYLE = Platform.select({ web: { readingOrder: "-1" } });
+
+function Tab({ name, icon, badge, badges, isSelected, onPress }) {
   const { t } = useTranslation();
-  const { icon, badge } = TABS[name];
   const label = t(`tabs.${name}`);
   const count = badges[badge];
   const color = isSelected ? "onHeader" : "onHeaderMuted";
@@ -39,7 +44,7 @@ function Tab({ name, badges, isSelected, onPress }) {
       aria-selected={isSelected}
       aria-label={count ? t(`tabs.${badge}`, { label, count }) : label}
       onPress={onPress}
-      className="min-h-14 flex-1 items-center justify-center gap-0.5 pb-1.5 pt-2.5 active:opacity-60"
+      className="min-h-14 flex-1 items-center justify-center gap-0.5 pb-1.5 pt-2.5 active:opacity-60 web:-outline-offset-4"
     >
       <Icon icon={icon} size={24} color={color} />
       <Text
@@ -57,7 +62,9 @@ function Tab({ name, badges, isSelected, onPress }) {
 }
 
 export function TabBar({ state, navigation, insets }) {
-  const visibleNames = listTabNames([useActiveRole()]);
+  const role = useActiveRole();
+  const visibleNames = listTabNames([role]);
+  const tabs = role === "locum" ? LOCUM_TABS : TABS;
   const badges = useBadges();
   const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
 
@@ -71,7 +78,7 @@ export function TabBar({ state, navigation, insets }) {
     <View
       role="tablist"
       className="flex-row bg-header"
-      style={{ paddingBottom: insets.bottom }}
+      style={[{ paddingBottom: insets.bottom }, TAB_ORDER_STYLE]}
       onLayout={(event) => setTabBarHeight(event.nativeEvent.layout.height)}
     >
       {state.routes
@@ -80,6 +87,7 @@ export function TabBar({ state, navigation, insets }) {
           <Tab
             key={route.key}
             name={route.name}
+            {...tabs[route.name]}
             badges={badges}
             isSelected={route === state.routes[state.index]}
             onPress={() => selectTab(route)}

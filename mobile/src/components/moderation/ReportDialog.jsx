@@ -2,20 +2,21 @@ import { MAX_REASON_LENGTH } from "@aflos/rules/limits";
 import { REPORT_REASONS } from "@aflos/rules/schemas/moderation";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { Field, FieldError } from "@/components/ui/Field";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Text } from "@/components/ui/Text";
+import { Toggle } from "@/components/ui/Toggle";
 import { useReportForm } from "@/hooks/useReportForm";
 import { joinClasses } from "@/utils/joinClasses";
 
 function ReasonOption({ label, isSelected, onPress }) {
   return (
-    <Pressable
+    <Toggle
       role="radio"
-      aria-checked={isSelected}
+      isChecked={isSelected}
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-3 active:opacity-60"
     >
@@ -26,7 +27,7 @@ function ReasonOption({ label, isSelected, onPress }) {
         )}
       />
       <Text className="flex-1">{label}</Text>
-    </Pressable>
+    </Toggle>
   );
 }
 

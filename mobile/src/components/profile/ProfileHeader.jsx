@@ -8,11 +8,30 @@ import { PencilIcon } from "@/components/ui/icons";
 import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
 import { setActiveRole } from "@/contexts/sessionStore";
+import { useBadges } from "@/hooks/useBadges";
 
 function describeAccount({ practiceName, homeText, bigNumber }, role, t) {
   if (role === "client") return practiceName;
   const town = homeText ? getTownName(homeText) : t("role.locum");
   return bigNumber ? `${town} · ${t("profile.bigNumberValue", { bigNumber })}` : town;
+}
+
+function RoleSwitch({ activeRole }) {
+  const { t } = useTranslation();
+  const { newResponses } = useBadges();
+  const options = [
+    { value: "locum", label: t("role.locum") },
+    { value: "client", label: t("role.client"), count: newResponses },
+  ];
+  return (
+    <Segments
+      label={t("profile.activeRole")}
+      options={options}
+      value={activeRole}
+      onChange={setActiveRole}
+      className="mt-3.5"
+    />
+  );
 }
 
 export function ProfileHeader({ account, activeRole }) {
@@ -40,15 +59,7 @@ export function ProfileHeader({ account, activeRole }) {
             onPress={() => navigation.navigate("EditProfile")}
           />
         </View>
-        {account.roles.length > 1 && (
-          <Segments
-            label={t("profile.activeRole")}
-            options={account.roles.map((role) => ({ value: role, label: t(`role.${role}`) }))}
-            value={activeRole}
-            onChange={setActiveRole}
-            className="mt-3.5"
-          />
-        )}
+        {account.roles.length > 1 && <RoleSwitch activeRole={activeRole} />}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useBottomInset } from "@/hooks/useBottomInset";
+import { useFocusRestoration } from "@/hooks/useFocusRestoration";
 
 const BACKGROUND_CLASSES = { canvas: "bg-canvas", card: "bg-card", header: "bg-header" };
 
@@ -10,8 +11,9 @@ const BACKGROUND_CLASSES = { canvas: "bg-canvas", card: "bg-card", header: "bg-h
  */
 export function Screen({ background = "canvas", avoidsKeyboard = false, children }) {
   const bottomInset = useBottomInset();
+  const recordFocus = useFocusRestoration();
   return (
-    <View className={`flex-1 ${BACKGROUND_CLASSES[background]}`}>
+    <View className={`flex-1 ${BACKGROUND_CLASSES[background]}`} onFocus={recordFocus}>
       {avoidsKeyboard ? (
         // The keyboard covers the home bar, so the content's padding for it may go under too.
         <KeyboardAvoidingView
