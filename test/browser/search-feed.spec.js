@@ -1,4 +1,4 @@
-import { publishVacancy, respondToVacancy } from "../support/fixtures.js";
+import { bookLocum, publishVacancy, respondToVacancy } from "../support/fixtures.js";
 import {
   expect,
   expectAccessible,
@@ -145,3 +145,34 @@ for (const [role, name] of [
     await expect.poll(() => listCardRates(page)).toEqual([102]);
   });
 }
+
+test("a card reads Unavailable after its vacancy turned out to be closed", async ({
+  server,
+  openApp,
+}) => {
+  const client = await server.createClient();
+  const [closedId] = await insertNumberedVacancies(server, client, 8);
+  const page = await openApp(await server.createLocum(), "feed");
+  await scrollToLastCard(page, getCardByRate(page, 101));
+  await client.api.patch(`/vacancies/${closedId}`, { status: "closed" });
+
+  await getCardByRate(page, 101).click();
+  await page.getByRole("button", { name: "Closed" }).waitFor();
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(getCardByRate(page, 101)).toContainText("Unavailable");
+});
+
+test("being accepted flags the overlapping cards without a refresh", async ({
+  server,
+  openApp,
+}) => {
+  const [client, locum] = [await server.createClient(), await server.createLocum()];
+  const [bookedId] = await insertNumberedVacancies(server, client, 2);
+  const page = await openApp(locum, "feed");
+  await expect(getCards(page)).toHaveCount(2);
+
+  await bookLocum({ client, locum, vacancy: { id: bookedId } });
+
+  await expect(getCardByRate(page, 102)).toContainText("Overlaps an accepted shift");
+});

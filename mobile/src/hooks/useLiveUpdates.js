@@ -10,25 +10,26 @@ import { BADGES_KEY, BLOCKS_KEY, CONVERSATION_KEYS } from "@/services/messageKey
 import { refreshQueries } from "@/services/refreshQueries";
 import { createThrottle } from "@/utils/createThrottle";
 import { ACCOUNT_QUERY_KEY } from "./useAccount";
+import { FEED_QUERY_KEY } from "./useFeed";
 import { useIsOnline } from "./useIsOnline";
 import { useIsForeground } from "./useVisibility";
 
 // Wide wishes match nearly every posting, so announcements share a refetch of the feed.
 const FEED_REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 
-const FEED_KEY = ["vacancies", "feed"];
+const SEARCH_KEY = ["vacancies", "search"];
 const VACANCY_DETAILS_KEY = ["vacancies", "detail"];
 const RESPONSE_KEYS = [["responses"], ["postings"], BADGES_KEY];
-const CATCH_UP_KEYS = [...RESPONSE_KEYS, CONVERSATION_KEYS.all, VACANCY_DETAILS_KEY, BLOCKS_KEY];
+const RESYNC_KEYS = [...RESPONSE_KEYS, CONVERSATION_KEYS.all, VACANCY_DETAILS_KEY, BLOCKS_KEY];
 
 function startLiveUpdates(queryClient, token) {
   const refresh = (...keys) => keys.forEach((key) => refreshQueries(queryClient, key));
-  const feedRefresh = createThrottle(() => refresh(FEED_KEY), FEED_REFRESH_INTERVAL_MS);
-  const catchUp = () => refresh(...CATCH_UP_KEYS, FEED_KEY);
+  const feedRefresh = createThrottle(() => refresh(FEED_QUERY_KEY), FEED_REFRESH_INTERVAL_MS);
+  const resyncQueries = () => refresh(...RESYNC_KEYS, FEED_QUERY_KEY);
 
   const closeConnection = openLiveConnection({
     token,
-    onConnect: catchUp,
+    onConnect: resyncQueries,
     // That request's 401 ends the session.
     onTokenRefused: () => refresh(ACCOUNT_QUERY_KEY),
     eventHandlers: {
@@ -40,10 +41,13 @@ function startLiveUpdates(queryClient, token) {
           ...vacancyIds.map((vacancyId) => [...VACANCY_DETAILS_KEY, vacancyId]),
           CONVERSATION_KEYS.inbox,
           CONVERSATION_KEYS.details,
+          // A booking fills its vacancy, and changes the overlap flag of others.
+          FEED_QUERY_KEY,
+          SEARCH_KEY,
         ),
       [LIVE_EVENTS.vacanciesOpened]: feedRefresh.request,
-      [LIVE_EVENTS.blocksChanged]: catchUp,
-      [LIVE_EVENTS.resyncRequired]: catchUp,
+      [LIVE_EVENTS.blocksChanged]: resyncQueries,
+      [LIVE_EVENTS.resyncRequired]: resyncQueries,
     },
   });
 
@@ -53,7 +57,7 @@ function startLiveUpdates(queryClient, token) {
   };
 }
 
-/** Keeps the cache current while the app is in the foreground, and catches up on each connect. */
+/** Keeps the cache current while the app is in the foreground, and resyncs on each connect. */
 export function useLiveUpdates() {
   const queryClient = useQueryClient();
   const token = useSessionStore((session) => session.token);

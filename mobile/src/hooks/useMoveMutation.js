@@ -2,7 +2,7 @@ import { RESPONSE_MOVES } from "@aflos/rules/response-moves";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { api } from "@/services/api";
-import { useInvalidateResponses } from "./useResponses";
+import { invalidatePostingQueries } from "@/services/postings";
 import { getVacancyQueryKey } from "./useVacancy";
 import { useIsScreenVisible } from "./useVisibility";
 
@@ -41,7 +41,7 @@ export function useMoveMutation() {
     mutationFn: sendMove,
     onSuccess: (response) => updateCachedResponse(queryClient, response),
     // A refusal usually means that the cached state is stale.
-    onSettled: useInvalidateResponses(),
+    onSettled: () => invalidatePostingQueries(queryClient),
   });
 }
 

@@ -6,10 +6,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { setResponseDraft, useResponseDraftStore } from "@/contexts/responseDraftStore";
 import { api, withIdempotencyKey } from "@/services/api";
+import { invalidatePostingQueries } from "@/services/postings";
 import { showErrorToast, showToast } from "@/services/toasts";
 import { useIdempotencyKey } from "./useIdempotencyKey";
 import { useNow } from "./useNow";
-import { useInvalidateResponses, useResponseSummary } from "./useResponses";
+import { useResponseSummary } from "./useResponses";
 import { getVacancyQueryKey, useVacancyPolling } from "./useVacancy";
 
 function useRespondMutation(vacancy) {
@@ -26,7 +27,7 @@ function useRespondMutation(vacancy) {
       showToast(t("respond.sent"));
     },
     onError: showErrorToast,
-    onSettled: useInvalidateResponses(),
+    onSettled: () => invalidatePostingQueries(queryClient),
   });
 }
 

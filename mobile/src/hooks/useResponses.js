@@ -1,9 +1,7 @@
 import { PAGE_SIZE_RANGE } from "@aflos/rules/limits";
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { api } from "@/services/api";
 import { usePagedQuery } from "./usePagedQuery";
-
-const DEPENDENT_RESOURCES = ["responses", "vacancies", "postings", "conversations", "badges"];
 
 export function useResponseSummary() {
   return useQuery({
@@ -48,14 +46,4 @@ export function useResponseDetail(responseId) {
     queryKey: ["responses", "detail", responseId],
     queryFn: ({ signal }) => api.get(`/responses/${responseId}`, { signal }),
   });
-}
-
-/** Returns a function that refetches, in the background, everything that shows a response. */
-export function useInvalidateResponses() {
-  const queryClient = useQueryClient();
-  return () => {
-    for (const resource of DEPENDENT_RESOURCES) {
-      queryClient.invalidateQueries({ queryKey: [resource] });
-    }
-  };
 }

@@ -1,9 +1,10 @@
 import { SECOND_MS } from "@aflos/rules/limits";
 import { useIsRestoring, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { api } from "@/services/api";
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
+const REVISION_FIELDS = ["version", "status", "positionsFilled"];
 
 const LIST_SOURCES = [
   { queryKey: ["vacancies"], toVacancy: (item) => item },
@@ -33,6 +34,19 @@ function mergeCopies(copies) {
     .sort((first, second) => first.dataUpdatedAt - second.dataUpdatedAt);
   if (oldestFirst.length === 0) return undefined;
   return Object.assign({}, ...oldestFirst.map((copy) => copy.data));
+}
+
+function hasChangedSince(copy, { data, dataUpdatedAt, error }) {
+  if (error?.status === 404) return true;
+  const isNewer = dataUpdatedAt > copy.dataUpdatedAt;
+  return isNewer && REVISION_FIELDS.some((field) => data[field] !== copy.data[field]);
+}
+
+function invalidateVacancyLists(queryClient) {
+  queryClient.invalidateQueries({
+    queryKey: ["vacancies"],
+    predicate: ({ queryKey }) => queryKey[1] !== "detail",
+  });
 }
 
 export function getVacancyQueryKey(vacancyId) {
@@ -68,5 +82,12 @@ export function useVacancy(vacancyId) {
     () => mergeCopies([...cachedCopies, { data, dataUpdatedAt }]),
     [cachedCopies, data, dataUpdatedAt],
   );
+
+  // Otherwise Back would return to a card that contradicts the vacancy's own screen.
+  const areListsStale = cachedCopies.some((copy) => hasChangedSince(copy, query));
+  useEffect(() => {
+    if (areListsStale) invalidateVacancyLists(queryClient);
+  }, [areListsStale, queryClient]);
+
   return { ...query, data: mergedData };
 }

@@ -8,6 +8,8 @@ export default {
     positions: "{{left}} of {{positions}}",
     positionsLeft_one: "position left",
     positionsLeft_other: "positions left",
+    positionsTotal_one: "position",
+    positionsTotal_other: "positions",
     starts: "Starts {{time}}",
     started: "Already started",
     ended: "This shift has ended",

@@ -8,6 +8,8 @@ export default {
     positions: "{{left}} van {{positions}}",
     positionsLeft_one: "plek vrij",
     positionsLeft_other: "plekken vrij",
+    positionsTotal_one: "plek",
+    positionsTotal_other: "plekken",
     starts: "Begint {{time}}",
     started: "Al begonnen",
     ended: "Deze dienst is voorbij",

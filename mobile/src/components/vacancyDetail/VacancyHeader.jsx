@@ -1,4 +1,4 @@
-import { countPositionsLeft } from "@aflos/rules/vacancy-status";
+import { countPositionsLeft, isOpen } from "@aflos/rules/vacancy-status";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Header } from "@/components/ui/Header";
@@ -6,6 +6,7 @@ import { ShiftTypeIcon } from "@/components/ui/ShiftTypeIcon";
 import { Text } from "@/components/ui/Text";
 import { useBrowserTitle } from "@/hooks/useBrowserTitle";
 import { useFormats } from "@/hooks/useFormats";
+import { useNow } from "@/hooks/useNow";
 import { ShareVacancyButton } from "./ShareVacancyButton";
 
 function KeyFigure({ value, label }) {
@@ -21,10 +22,30 @@ function KeyFigure({ value, label }) {
   );
 }
 
+function PositionsFigure({ vacancy }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { positions } = vacancy;
+  if (!isOpen(vacancy, now)) {
+    return (
+      <KeyFigure
+        value={positions}
+        label={t("vacancyDetail.positionsTotal", { count: positions })}
+      />
+    );
+  }
+  return (
+    <KeyFigure
+      value={t("vacancyDetail.positions", { left: countPositionsLeft(vacancy), positions })}
+      label={t("vacancyDetail.positionsLeft", { count: positions })}
+    />
+  );
+}
+
 function KeyFigures({ vacancy }) {
   const { t } = useTranslation();
   const { formatEuros, formatShiftHours, formatTotalPay, formatDistance } = useFormats();
-  const { ratePerHour, distanceKm, positions } = vacancy;
+  const { ratePerHour, distanceKm } = vacancy;
   return (
     <View className="flex-row flex-wrap justify-between gap-2 pb-1.5 pt-1">
       <KeyFigure value={formatEuros(ratePerHour)} label={t("vacancyDetail.perHour")} />
@@ -35,10 +56,7 @@ function KeyFigures({ vacancy }) {
       {Number.isInteger(distanceKm) && (
         <KeyFigure value={formatDistance(distanceKm)} label={t("vacancyDetail.fromHome")} />
       )}
-      <KeyFigure
-        value={t("vacancyDetail.positions", { left: countPositionsLeft(vacancy), positions })}
-        label={t("vacancyDetail.positionsLeft", { count: positions })}
-      />
+      <PositionsFigure vacancy={vacancy} />
     </View>
   );
 }
