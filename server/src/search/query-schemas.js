@@ -27,14 +27,13 @@ export const filterQuerySchema = z
     dateFrom: calendarDateSchema.optional(),
     dateUntil: calendarDateSchema.optional(),
     minPositions: createQueryNumberSchema(minPositions).default(DEFAULT_FILTERS.minPositions),
+    // Counts and suggestions ignore it, so that they take the same query as the search.
+    sort: z.enum(SORT_ORDERS).default(DEFAULT_SORT_ORDER),
   })
   .check(orderedDatesCheck);
 
 export const searchQuerySchema = filterQuerySchema
-  .safeExtend({
-    sort: z.enum(SORT_ORDERS).default(DEFAULT_SORT_ORDER),
-    ...createPagingFields(z.union(SORT_ORDERS.map(createCursorSchema))),
-  })
+  .safeExtend(createPagingFields(z.union(SORT_ORDERS.map(createCursorSchema))))
   .refine(({ cursor, sort }) => !cursor || cursor.sort === sort, {
     ...failWith("cursor"),
     path: ["cursor"],

@@ -81,6 +81,11 @@ test("byType ignores the type selection and total respects it", async () => {
   });
 });
 
+test("counts accept the sort order of the search that they count", async () => {
+  await publishVacancy(client);
+  assert.equal((await fetchCounts(locum, { sort: "rate" })).total, 1);
+});
+
 test("spaces, empty items and duplicates in types change nothing", async () => {
   await publishVacancy(client, { type: "night" });
   assert.equal((await fetchCounts(locum, { types: "night, night,," })).total, 1);
