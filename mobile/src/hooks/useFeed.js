@@ -16,7 +16,7 @@ function useWishes() {
   return { wishes: preferences && pickWishes(preferences), refetchWishes: refetch };
 }
 
-/** Returns a text that changes with the wishes or the home, either of which makes another feed. */
+/** Returns a React key that changes with the wishes or the home coordinates. */
 export function useFeedIdentity() {
   const { homeLat, homeLng } = useAccount();
   return JSON.stringify([useWishes().wishes, homeLat, homeLng]);
@@ -38,7 +38,7 @@ export function useFeed() {
   });
   const { items, pendingCount, showLatest } = useStableFeedItems(query, isScrolled);
   const isNew = useFeedVisit(query.data && items);
-  // A feed that is fully loaded counts itself.
+  // The total is fetched only while there are more pages.
   const counts = useQuery({
     queryKey: [...FEED_QUERY_KEY, "counts", wishes],
     queryFn: ({ signal }) => fetchCounts(wishes, signal),

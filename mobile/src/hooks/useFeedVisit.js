@@ -4,7 +4,7 @@ import { useCallback, useEffect } from "react";
 import { markFeedSeenThrough, startFeedVisit, useFeedVisitStore } from "@/contexts/feedVisitStore";
 import { useIsForeground } from "./useVisibility";
 
-// A look at another app, such as the calendar, does not end a visit.
+// A short switch to another app, such as the calendar, does not end a visit.
 const VISIT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /**

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useFormats } from "./useFormats";
 import { useHasHome } from "./useHasHome";
 
-/** Puts filters into words. A limit is any filter other than the types. */
+/** Formats filter labels. A limit is any filter other than the types. */
 export function useFilterLabels() {
   const { t } = useTranslation();
   const { formatCalendarDate, formatDistance, formatEuros } = useFormats();

@@ -2,8 +2,8 @@ import { useRef } from "react";
 import { createUniqueId } from "@/utils/createUniqueId";
 
 /**
- * `getKey(body)` returns the same key while `body` is unchanged, so that a retry after a lost
- * answer creates nothing twice. Call `resetKey` after a success.
+ * `getKey(body)` returns the same key while `body` is unchanged, so that a retry after a
+ * timeout creates no duplicate.
  */
 export function useIdempotencyKey() {
   const lastAttempt = useRef(null);
@@ -16,9 +16,5 @@ export function useIdempotencyKey() {
     return lastAttempt.current.key;
   }
 
-  function resetKey() {
-    lastAttempt.current = null;
-  }
-
-  return { getKey, resetKey };
+  return { getKey };
 }

@@ -13,7 +13,7 @@ function sendMove({ move, responseId, reason, version }) {
   return api.patch(path, { status: RESPONSE_MOVES[move].to, reason });
 }
 
-/** Shows the server's answer at once, also if the refetch after it is slow or fails. */
+/** Writes `response` to the cache, in case the refetch after it is slow or fails. */
 function updateCachedResponse(queryClient, response) {
   const mergeItem = (item) => (item.id === response.id ? { ...item, ...response } : item);
   const mergePage = (page) => ({ ...page, items: page.items.map(mergeItem) });

@@ -22,7 +22,7 @@ export function useEmailSetting({ notifyEmail }) {
   return useSavedSwitch(notifyEmail, (isOn) => update.mutateAsync({ notifyEmail: isOn }));
 }
 
-function findPushObstacle({ pushStatus, permission, promptResult }) {
+function findDisabledReason({ pushStatus, permission, promptResult }) {
   if (pushStatus?.available === false) return "unavailable";
   if (permission === "unsupported") return "unsupported";
   // After a first refusal, Android reports that it can ask again.
@@ -31,7 +31,7 @@ function findPushObstacle({ pushStatus, permission, promptResult }) {
   return isDenied ? "denied" : null;
 }
 
-/** `obstacle` says why push cannot reach this device: "unavailable", "unsupported" or "denied". */
+/** `disabledReason` is null, "unavailable", "unsupported" or "denied". */
 export function usePushSetting({ notifyPush }) {
   const { pushChannel } = useServices();
   const { data: permission } = usePushPermission();
@@ -41,14 +41,15 @@ export function usePushSetting({ notifyPush }) {
     queryKey: ["push", "status"],
     queryFn: ({ signal }) => api.get("/push-status", { signal }),
   });
-  const obstacle = findPushObstacle({
+  const disabledReason = findDisabledReason({
     pushStatus,
     permission,
     promptResult: permissionRequest.data,
   });
 
   // A browser shows the account's setting, which applies to the user's phones.
-  const isEffective = obstacle === "unsupported" || (!obstacle && permission === "granted");
+  const isEffective =
+    disabledReason === "unsupported" || (!disabledReason && permission === "granted");
   const savedSwitch = useSavedSwitch(notifyPush && isEffective, async (isOn) => {
     if (isOn) await registerDevice(pushChannel);
     await update.mutateAsync({ notifyPush: isOn });
@@ -62,9 +63,9 @@ export function usePushSetting({ notifyPush }) {
   }
 
   return {
-    obstacle,
+    disabledReason,
     isOn: savedSwitch.isOn,
-    isLocked: !savedSwitch.isOn && ["unavailable", "unsupported"].includes(obstacle),
+    isLocked: !savedSwitch.isOn && ["unavailable", "unsupported"].includes(disabledReason),
     setIsOn: (isOn) => (isOn ? turnOn() : savedSwitch.setIsOn(false)),
     openSystemSettings: () => pushChannel.openSettings().catch(showErrorToast),
   };

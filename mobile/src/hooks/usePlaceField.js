@@ -18,7 +18,7 @@ export function usePlaceField({ value, onChange, isInitiallyOpen }) {
   const devicePlace = useDevicePlace();
 
   function changeValue(newValue) {
-    // Drops a position that is still on its way, which would overwrite this newer value.
+    // Discards a pending position request, which would overwrite this newer value.
     devicePlace.reset();
     setPanel("options");
     onChange(newValue);

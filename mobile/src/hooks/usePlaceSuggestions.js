@@ -10,7 +10,7 @@ const CACHE_TIME_MS = 5 * MINUTE_MS;
 
 /**
  * Returns the `places` for `typedText`. While `isPending`, they are still those of an earlier text.
- * Each text has its own query key, so a late answer never replaces a newer one.
+ * Each text has its own query key, so a delayed result never replaces a newer one.
  */
 export function usePlaceSuggestions(typedText) {
   const trimmedText = typedText.trim();

@@ -69,7 +69,7 @@ export function usePostingForm({ original, initialPosting = original, save, onSa
   const { isDirty, isSubmitting } = form.formState;
   // Stays true while the screen slides away.
   const isSaving = isSubmitting || isSaved;
-  // A request that is under way cannot be discarded, so leaving then asks nothing.
+  // An in-flight request cannot be discarded, so leaving then asks nothing.
   const { allowLeaving } = useUnsavedChangesGuard(isDirty && !isSaving);
   const timeHandlers = useTimeProposals(form, Boolean(initialPosting));
 

@@ -37,7 +37,7 @@ function useDeviceRegistration(pushChannel, permission) {
   }, [pushChannel, registered, refetch]);
 }
 
-// Otherwise a user who has push on would hear nothing on a new phone.
+// Otherwise a user who has push on would receive no pushes on a new phone.
 function usePermissionPrompt(permission) {
   const { data: preferences } = usePreferences();
   const { isIdle, mutate: requestPermission } = useRequestPushPermission();

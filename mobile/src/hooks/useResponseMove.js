@@ -17,11 +17,11 @@ export function useResponseMove() {
 
   return async function requestMove(move, subject) {
     const { successMessage, ...dialog } = describeMove(move, subject, { t, formats });
-    const isMade = await confirm({
+    const isCompleted = await confirm({
       ...dialog,
       action: (reason) => mutateAsync({ move, responseId: subject.response.id, reason }),
     });
-    if (isMade) showToast(successMessage);
-    return isMade;
+    if (isCompleted) showToast(successMessage);
+    return isCompleted;
   };
 }

@@ -8,7 +8,7 @@ import { useHasHome } from "./useHasHome";
 import { usePagedQuery } from "./usePagedQuery";
 import { useIsScreenVisible } from "./useVisibility";
 
-/** The key holds all that an answer depends on, so a late answer never replaces a newer one. */
+/** The query key holds every parameter, so a delayed result never replaces a newer one. */
 function useSearchQueryOptions(name, parameters) {
   const { homeLat, homeLng } = useAccount();
   return {

@@ -11,7 +11,7 @@ export function useStableFeedItems(query, isScrolled) {
   const navigation = useNavigation();
   const isForeground = useIsForeground();
   const [shown, setShown] = useState({ items: query.items, updatedAt: query.dataUpdatedAt });
-  // The first answer after opening the app replaces the cached copy, unless the user has scrolled.
+  // The first fetch after opening the app replaces the cached copy, unless the user has scrolled.
   const [isCachedCopy, setIsCachedCopy] = useState(true);
 
   if (!isForeground && !isCachedCopy) setIsCachedCopy(true);

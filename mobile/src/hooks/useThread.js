@@ -19,7 +19,7 @@ function useMessagesQuery(conversation) {
   });
 }
 
-/** Returns the conversation's unsent entries. One whose answer was lost is among `messages`. */
+/** Returns the conversation's unsent entries. One whose HTTP response was lost is in `messages`. */
 function useOutbox(conversationId, messages) {
   const outbox = useComposerStore((composer) => composer.outbox);
   useEffect(() => messages.forEach(removeFromOutbox), [messages]);

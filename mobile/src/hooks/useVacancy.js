@@ -66,7 +66,7 @@ export function useVacancyPolling(vacancyId) {
 }
 
 /**
- * Until the server answers, `data` comes from cached lists, so a vacancy opens at once and offline.
+ * Until the fetch resolves, `data` comes from cached lists, so a vacancy opens at once and offline.
  * The fields that only vacancyDetailSchema has are undefined in such a copy.
  */
 export function useVacancy(vacancyId) {

@@ -7,8 +7,8 @@ import { translator } from "./translator";
 
 const DURATION_MS = { success: 4 * SECOND_MS, info: 6 * SECOND_MS, error: 6 * SECOND_MS };
 
-/** `type` is "success", "info" or "error". A tap dismisses the toast and calls `onPress`. */
-export function showToast(text, { type = "success", onPress } = {}) {
+/** `type` is "success", "info" or "error". A tap dismisses the toast. */
+export function showToast(text, { type = "success" } = {}) {
   AccessibilityInfo.announceForAccessibility(text);
   Toast.show({
     type,
@@ -17,10 +17,7 @@ export function showToast(text, { type = "success", onPress } = {}) {
     // may be open during the other types.
     position: type === "success" ? "bottom" : "top",
     visibilityTime: DURATION_MS[type],
-    onPress() {
-      Toast.hide();
-      onPress?.();
-    },
+    onPress: () => Toast.hide(),
   });
 }
 

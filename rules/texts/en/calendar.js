@@ -10,7 +10,7 @@ export default {
       },
       cancellations: {
         title: "Cancellations too",
-        text: "A shift that is off shows as cancelled",
+        text: "A shift that is called off shows as cancelled",
       },
       privacy: {
         title: "Yours to switch off",

@@ -26,8 +26,6 @@ export default {
     copied: "Message copied",
     linkFailed: "This link could not be opened.",
     openShift: "Open the shift",
-    accept: "Accept",
-    decline: "Decline",
     options: "Conversation options",
     loadOlder: "Load earlier messages",
     jumpToLatest: "Go to the latest message",
@@ -79,7 +77,7 @@ export default {
     spam: "Spam or an agency",
     misleading: "False or misleading",
     abusive: "Rude or threatening",
-    patient_details: "Holds patient details",
+    patient_details: "Contains patient details",
     other: "Something else",
   },
   validation: {

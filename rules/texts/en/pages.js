@@ -92,7 +92,7 @@ export default {
     },
     alerts: {
       title: "Notifications",
-      text: "We record which alerts you were sent, so that you get none twice. For push we store an address for your device; notifications travel through Apple or Google. They never hold the text of a chat message.",
+      text: "We record which alerts you were sent, so that you get none twice. For push we store an address for your device; notifications travel through Apple or Google. They never contain the text of a chat message.",
     },
     safety: {
       title: "Safety",

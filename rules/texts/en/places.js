@@ -4,6 +4,7 @@ export default {
     clear: "Clear text",
     suggestions: "Suggestions",
     recent: "Recently used",
+    province: "Province of {{province}}",
     approximate: "Approximate",
     approximateHint: "Approximate: distances are measured from a point nearby.",
     unknownPlace: "This place is not in our list.",

@@ -3,7 +3,7 @@ export default {
     title: "My postings",
     emptyTitle: "No postings yet",
     noUpcomingTitle: "No upcoming shifts",
-    emptyMessage: "Post a shift, and locums whose wishes it fits hear of it at once.",
+    emptyMessage: "Post a shift, and matching locums are alerted at once.",
     emptyAction: "Post a shift",
     filterLabel: "Show postings",
     filter: { all: "All postings", waiting: "Waiting for you" },
@@ -23,8 +23,6 @@ export default {
   },
   postingDetail: {
     title: "Posting",
-    about: "About this shift",
-    posted: "Posted {{time}}",
     edit: "Edit",
     repeat: "Repeat",
     close: "Close",

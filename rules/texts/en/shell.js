@@ -73,7 +73,6 @@ export default {
     days_other: "in {{count}} days",
   },
   welcome: {
-    languageName: "English",
     tagline: "Locum shifts, straight from the practice.",
     alertsTitle: "Hear of a shift first",
     alertsText: "An alert as soon as one fits your wishes",

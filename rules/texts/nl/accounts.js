@@ -6,7 +6,7 @@ export default {
   },
   profile: {
     title: "Profiel",
-    edit: "Profiel bewerken",
+    edit: "Profiel wijzigen",
     saved: "Profiel opgeslagen",
     name: "Naam",
     roles: "Ik gebruik Aflos als",
@@ -24,8 +24,8 @@ export default {
     account: "Account",
     wishes: "Mijn wensen",
     allTypes: "Alles",
-    typeCount_one: "{{count}} type",
-    typeCount_other: "{{count}} typen",
+    typeCount_one: "{{count}} soort",
+    typeCount_other: "{{count}} soorten",
     home: "Thuislocatie",
     homeSet: "Ingesteld",
     homeNotSet: "Niet ingesteld",
@@ -39,9 +39,9 @@ export default {
     action: "Uitloggen",
     draftsTitle: "Uitloggen en je concepten kwijtraken?",
     draftsMessage_one:
-      "{{count}} dienst is nog niet gepubliceerd. Die staat alleen op dit apparaat en verdwijnt als je uitlogt.",
+      "{{count}} dienst is nog niet geplaatst. Die staat alleen op dit apparaat en verdwijnt als je uitlogt.",
     draftsMessage_other:
-      "{{count}} diensten zijn nog niet gepubliceerd. Die staan alleen op dit apparaat en verdwijnen als je uitlogt.",
+      "{{count}} diensten zijn nog niet geplaatst. Die staan alleen op dit apparaat en verdwijnen als je uitlogt.",
   },
   languageSettings: { title: "Taal", hint: "Je krijgt ook je e-mails en meldingen in deze taal." },
   privacy: {
@@ -78,7 +78,8 @@ export default {
     postingsText: "Waarnemers kunnen niet meer reageren.",
     bookingsTitle_one: "{{count}} geboekte dienst wordt geannuleerd",
     bookingsTitle_other: "{{count}} geboekte diensten worden geannuleerd",
-    bookingsText: "We laten het de ander per e-mail weten. Is een dienst al snel, bel dan eerst.",
+    bookingsText:
+      "We laten het de ander per e-mail weten. Begint een dienst binnenkort, bel dan eerst.",
     showMore: "Toon er nog {{count}}",
     moreBookings: "En nog {{count}}",
     passwordHint: "Om te bevestigen dat jij het bent.",

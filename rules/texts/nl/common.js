@@ -45,7 +45,7 @@ export default {
     tooLong: "Gebruik maximaal {{max, number}} tekens.",
     unstorableText: "Deze tekst bevat een teken dat niet kan worden opgeslagen.",
     number: "Vul een getal in.",
-    integerRange: "Vul een heel getal in van {{min}} tot en met {{max}}.",
+    integerRange: "Vul een geheel getal in van {{min}} tot en met {{max}}.",
     eurosRange: "Vul een bedrag in van € {{min}} tot en met € {{max}}.",
     eurosFormat: "Vul een bedrag in met maximaal twee decimalen, zoals 107,50.",
     instant: "Vul een geldige datum en tijd in.",

@@ -99,7 +99,7 @@ export default {
     },
     safety: {
       title: "Veiligheid",
-      text: "We bewaren wie je hebt geblokkeerd en wat je rapporteert; dat laatste gaat naar de beheerders van Aflos. Foute wachtwoorden en codes tellen we hoogstens een dag, zonder je IP-adres leesbaar op te slaan.",
+      text: "We bewaren wie je hebt geblokkeerd en wat je meldt; dat laatste gaat naar de beheerders van Aflos. Foute wachtwoorden en codes tellen we hoogstens een dag, zonder je IP-adres leesbaar op te slaan.",
     },
     technical: {
       title: "Cookies en crashrapporten",

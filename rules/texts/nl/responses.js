@@ -17,8 +17,8 @@ export default {
     free: "Je bent dan vrij",
     noOverlap: "Geen overlap met je geaccepteerde diensten",
     about: "Over deze dienst",
-    posted: "Geplaatst {{time}}",
-    postedBy: "Geplaatst {{time}} door {{name}}",
+    posted: "Geplaatst: {{time}}",
+    postedBy: "Geplaatst door {{name}}, {{time}}",
     yourResponse: "Jouw reactie",
     yourPosting: "Jouw vacature",
     messageClient: "Stuur bericht",
@@ -91,7 +91,7 @@ export default {
     filterLabel: "Toon reacties",
     filter: {
       all: "Alle",
-      waiting: "Wachtend",
+      waiting: "Lopend",
       accepted: "Geboekt",
       past: "Eerder",
     },
@@ -106,7 +106,7 @@ export default {
         message: "Reageer op een vacature en volg hier hoe het ervoor staat.",
       },
       waiting: {
-        title: "Niets in afwachting",
+        title: "Geen lopende reacties",
         message: "Reacties staan hier tot de opdrachtgever beslist.",
       },
       accepted: {
@@ -178,7 +178,7 @@ export default {
     decline: {
       title: "{{name}} afwijzen?",
       message:
-        "De waarnemer ziet dat je hebt afgewezen. Dit is definitief: later accepteren voor deze dienst kan niet.",
+        "De waarnemer ziet dat je de reactie hebt afgewezen. Dit is definitief: later accepteren voor deze dienst kan niet.",
       confirm: "Reactie afwijzen",
       done: "Reactie afgewezen",
     },
@@ -200,7 +200,7 @@ export default {
       done: "Reactie ingetrokken",
     },
     withdrawBooking: {
-      title: "Afmelden voor deze dienst?",
+      title: "Je boeking intrekken?",
       shortNotice:
         "Dit is kort dag. Neem eerst contact op met de opdrachtgever, zodat die vervanging kan regelen.",
       shortNoticeWithPhone:
@@ -208,9 +208,9 @@ export default {
       message:
         "Hiermee vervalt je boeking voor {{period}} definitief. De opdrachtgever krijgt een e-mail.",
       reason: "Reden",
-      confirm: "Afmelden",
+      confirm: "Boeking intrekken",
       cancel: "Boeking houden",
-      done: "Je bent afgemeld voor deze dienst",
+      done: "Boeking ingetrokken",
     },
   },
   validation: {
@@ -228,7 +228,7 @@ export default {
     locum_unavailable: "Deze waarnemer is niet meer beschikbaar op Aflos.",
     shift_ended: "Deze dienst is voorbij, dus de boeking kan niet meer worden gewijzigd.",
     move_of_other_party: "Alleen de andere partij kan dit doen.",
-    response_not_accepted: "Deze waarnemer is niet geboekt, dus er valt niets te annuleren.",
+    response_not_accepted: "Deze waarnemer is niet geboekt, dus er valt niets af te zeggen.",
     response_already_viewed: "Deze reactie is al bekeken.",
     response_already_accepted: "Deze reactie is al geaccepteerd.",
     response_already_declined: "Deze reactie is al afgewezen.",

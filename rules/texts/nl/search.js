@@ -1,7 +1,7 @@
 export default {
   vacancyCard: {
     positionsLeft: "{{positionCount}} vrij",
-    unavailable: "Vervallen",
+    unavailable: "Niet meer open",
     new: "Nieuw",
     responded: "Gereageerd",
     started: "Al begonnen",

@@ -53,7 +53,7 @@ export default {
     title: "Wijzigingen weggooien?",
     message: "Wat je hebt ingevuld is nog niet opgeslagen.",
     discard: "Weggooien",
-    keepEditing: "Verder bewerken",
+    keepEditing: "Verder invullen",
   },
   timeAgo: {
     now: "zojuist",
@@ -73,7 +73,6 @@ export default {
     days_other: "over {{count}} dagen",
   },
   welcome: {
-    languageName: "Nederlands",
     tagline: "Waarneemdiensten, direct van de praktijk.",
     alertsTitle: "Hoor als eerste van een dienst",
     alertsText: "Een melding zodra er een bij je wensen past",

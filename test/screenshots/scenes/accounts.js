@@ -2,7 +2,7 @@ import { bookLocum, publishVacancy } from "../../support/fixtures.js";
 
 const DUAL_ROLE_PROFILE = {
   roles: ["locum", "client"],
-  email: "sanne.visser@example.test",
+  email: "marit.kuiper@example.test",
   bigNumber: "00000000101",
   phone: "0612345678",
 };
@@ -63,7 +63,7 @@ export const scenes = [
     setUp: setUpDeletion,
   },
   {
-    name: "delete-account-question",
+    name: "delete-account-dialog",
     setUp: setUpDeletion,
     async interact({ page, t, user }) {
       await page.getByRole("textbox", { name: t("password.label") }).fill(user.password);

@@ -20,7 +20,7 @@ const EARLIER_THREADS = [
   },
 ];
 
-async function createTalk(server) {
+async function createThread(server) {
   const thread = await createConversation(server);
   const { client, locum, vacancy, sendMessage, markRead } = thread;
   const response = await respondToVacancy(locum, vacancy, { message: RESPONSE_MESSAGE });
@@ -35,8 +35,8 @@ async function createTalk(server) {
   return { ...thread, response };
 }
 
-async function createBlockedTalk(server) {
-  const thread = await createTalk(server);
+async function createBlockedThread(server) {
+  const thread = await createThread(server);
   await thread.locum.api.put(`/blocks/${thread.client.id}`);
   return thread;
 }
@@ -45,7 +45,7 @@ function openAs(role, thread) {
   return { user: thread[role], link: `conversations/${thread.conversation.id}` };
 }
 
-const openTalk = async ({ server }) => openAs("locum", await createTalk(server));
+const openThread = async ({ server }) => openAs("locum", await createThread(server));
 const clickButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 export const scenes = [
@@ -54,7 +54,7 @@ export const scenes = [
     states: ["loaded", "empty", "loading", "failed", "offline"],
     async setUp({ server, state }) {
       if (state === "empty") return { user: await server.createLocum(), link: "messages" };
-      const { locum } = await createTalk(server);
+      const { locum } = await createThread(server);
       for (const { daysAgo, practiceName, type, text } of EARLIER_THREADS) {
         server.clock.advanceBy(-daysAgo * DAY_MS);
         const client = await server.createClient({ practiceName });
@@ -70,7 +70,7 @@ export const scenes = [
     states: ["loaded", "empty", "loading", "failed", "offline"],
     async setUp({ server, state }) {
       if (state === "empty") return openAs("locum", await createConversation(server));
-      const thread = await createTalk(server);
+      const thread = await createThread(server);
       const { client, locum, response, sendMessage, markRead } = thread;
       await client.api.patch(`/responses/${response.id}`, { status: "accepted" });
       const { seq } = await sendMessage(locum, "Great, see you on Tuesday.");
@@ -81,7 +81,7 @@ export const scenes = [
   {
     name: "conversation-client",
     async setUp({ server }) {
-      const thread = await createTalk(server);
+      const thread = await createThread(server);
       server.clock.advanceBy(DAY_MS);
       await thread.sendMessage(thread.locum, "Thanks! Could you let me know today?");
       return openAs("client", thread);
@@ -89,7 +89,7 @@ export const scenes = [
   },
   {
     name: "conversation-not-sent",
-    setUp: openTalk,
+    setUp: openThread,
     async interact({ page, t }) {
       await goOffline(page);
       await page.getByRole("textbox").fill("I will be there at 22:45.");
@@ -99,17 +99,17 @@ export const scenes = [
   },
   {
     name: "conversation-too-long",
-    setUp: openTalk,
+    setUp: openThread,
     interact: ({ page }) => page.getByRole("textbox").fill(`${RESPONSE_MESSAGE} `.repeat(31)),
   },
   {
     name: "conversation-menu",
-    setUp: openTalk,
+    setUp: openThread,
     interact: ({ page, t }) => clickButton(page, t("thread.options")),
   },
   {
     name: "report",
-    setUp: openTalk,
+    setUp: openThread,
     async interact({ page, t }) {
       await clickButton(page, t("thread.options"));
       await clickButton(page, t("report.title_conversation"));
@@ -118,14 +118,14 @@ export const scenes = [
   },
   {
     name: "conversation-blocked",
-    setUp: async ({ server }) => openAs("locum", await createBlockedTalk(server)),
+    setUp: async ({ server }) => openAs("locum", await createBlockedThread(server)),
   },
   {
     name: "blocked-users",
     states: ["loaded", "empty", "failed", "offline"],
     async setUp({ server, state }) {
       const user =
-        state === "empty" ? await server.createLocum() : (await createBlockedTalk(server)).locum;
+        state === "empty" ? await server.createLocum() : (await createBlockedThread(server)).locum;
       return { user, link: "settings/blocked" };
     },
   },

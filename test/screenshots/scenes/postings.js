@@ -21,7 +21,8 @@ function publishEvening(client, date, overrides) {
 }
 
 async function setUpPosting({ server, variant }, { isBooked }) {
-  const [bookedLocum, waitingLocum] = await createLocums(server);
+  const [waitingLocum] = await createLocums(server);
+  const bookedLocum = await server.createLocum({ displayName: "Thijs Bakker" });
   const client = await server.createClient();
   const location = variant.hasLongNames && { locationText: LONG_LOCATION };
   const vacancy = await publishVacancy(client, { positions: 3, ...location });
@@ -78,6 +79,20 @@ export const scenes = [
     name: "my-postings",
     states: ["loaded", "empty", "loading", "failed", "offline"],
     setUp: setUpMyPostings,
+  },
+  {
+    name: "my-postings-waiting",
+    states: ["loaded", "empty"],
+    async setUp(options) {
+      const { client, vacancy } = await setUpPosting(options, {
+        isBooked: options.state !== "empty",
+      });
+      const dates = [13, 14, 15, 18, 19].map((day) => `2027-01-${day}`);
+      await client.api.post(`/vacancies/${vacancy.id}/repeat`, { dates });
+      return { user: client, link: "postings" };
+    },
+    interact: ({ page, t }) =>
+      page.getByRole("radio", { name: t("postings.filter.waiting") }).click(),
   },
   {
     name: "my-postings-drafts",

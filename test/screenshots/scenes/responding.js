@@ -108,7 +108,7 @@ export const scenes = [
     },
   },
   {
-    name: "vacancy-gone",
+    name: "vacancy-not-found",
     setUp: async ({ server }) => ({ user: await server.createLocum(), link: "vacancies/404" }),
   },
   { name: "vacancy-responded", setUp: ({ server }) => createResponse(server, ["viewed"]) },
@@ -165,7 +165,7 @@ export const scenes = [
   },
   {
     name: "response-detail",
-    states: ["loaded", "failed"],
+    states: ["loaded", "failed", "offline"],
     async setUp({ server }) {
       const { client, response } = await createBusyPosting(server);
       return { user: client, link: `responses/${response.id}` };
@@ -180,7 +180,7 @@ export const scenes = [
   },
   {
     name: "calendar-link",
-    states: ["loaded", "empty", "failed"],
+    states: ["loaded", "empty", "failed", "offline"],
     async setUp({ server, state }) {
       const user = await server.createLocum();
       if (state !== "empty") await user.api.post("/calendar-link");

@@ -66,11 +66,20 @@ export const scenes = [
     setUp: createSetUp("feed"),
     async interact({ page, t, client }) {
       const pendingButton = page.getByRole("button", { name: t("feed.pending", { count: 1 }) });
+      // Without a refresh, the next fetch may be the one that replaces the cached copy.
+      await page.getByRole("button", { name: t("actions.refresh") }).click();
+      await page.getByRole("button", { name: t("actions.refresh"), disabled: false }).waitFor();
       await publishVacancy(client, buildShift("evening", "11T17:00", 6, { ratePerHour: 121 }));
       await pendingButton.click();
       await publishVacancy(client);
+      await page.clock.fastForward("00:15");
       await pendingButton.waitFor();
     },
+  },
+  {
+    name: "search-unfiltered",
+    states: ["loaded", "failed", "offline"],
+    setUp: createSetUp("search"),
   },
   { name: "search", setUp: createSetUp("search"), interact: fillMatchingFilters },
   {
@@ -113,5 +122,5 @@ export const scenes = [
       await page.getByRole("heading", { name: t("suggestions.title") }).waitFor();
     },
   },
-  { name: "wishes", states: ["loaded", "failed"], setUp: createSetUp("wishes") },
+  { name: "wishes", states: ["loaded", "failed", "offline"], setUp: createSetUp("wishes") },
 ];

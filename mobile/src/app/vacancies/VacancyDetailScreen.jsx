@@ -10,12 +10,12 @@ import { useVacancy } from "@/hooks/useVacancy";
 export function VacancyDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useVacancy(route.params.vacancyId);
-  const isGone = query.error?.status === 404;
+  const isNotFound = query.error?.status === 404;
 
   return (
     <Screen>
-      {(isGone || !query.data) && <Header leading="back" title={t("vacancyDetail.title")} />}
-      {isGone ? (
+      {(isNotFound || !query.data) && <Header leading="back" title={t("vacancyDetail.title")} />}
+      {isNotFound ? (
         <EmptyState
           icon={CalendarXIcon}
           title={t("errors.vacancy_unavailable")}

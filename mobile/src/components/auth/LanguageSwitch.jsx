@@ -12,7 +12,7 @@ export function LanguageSwitch() {
     <Chip
       variant="header"
       icon={LanguagesIcon}
-      label={t("welcome.languageName", { lng: otherLanguage })}
+      label={t(`languageName.${otherLanguage}`)}
       onPress={() => setLanguage(otherLanguage)}
     />
   );

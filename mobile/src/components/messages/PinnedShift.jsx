@@ -56,7 +56,7 @@ function DecisionButtons({ conversation }) {
           key={move}
           size="small"
           variant={variant}
-          label={t(`thread.${move}`)}
+          label={t(`receivedResponses.${move}`)}
           onPress={() => requestMove(move, { response, vacancy, locumName })}
           className="flex-1"
         />

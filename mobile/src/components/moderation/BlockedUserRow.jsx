@@ -10,9 +10,9 @@ export function BlockedUserRow({ block }) {
   const { formatDay } = useFormats();
   const name = block.name ?? t("user.deleted");
   return (
-    <View className="flex-row items-center gap-3 bg-card px-4 py-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 bg-card px-4 py-3">
       <Avatar name={block.name} />
-      <View className="flex-1">
+      <View className="shrink grow basis-[150px]">
         <Text weight="semibold" numberOfLines={2}>
           {name}
         </Text>

@@ -11,7 +11,7 @@ export function ChannelSettings({ preferences }) {
   const account = useAccount();
   const email = useEmailSetting(preferences);
   const push = usePushSetting(preferences);
-  const isDenied = push.obstacle === "denied";
+  const isDenied = push.disabledReason === "denied";
 
   return (
     <>
@@ -26,7 +26,7 @@ export function ChannelSettings({ preferences }) {
         <SwitchRow
           icon={SmartphoneIcon}
           label={t("notifications.push")}
-          description={t(`notifications.pushDescription.${push.obstacle ?? "available"}`)}
+          description={t(`notifications.pushDescription.${push.disabledReason ?? "available"}`)}
           value={push.isOn}
           onChange={push.setIsOn}
           disabled={push.isLocked}

@@ -4,7 +4,7 @@ import { usePlaceSuggestions } from "@/hooks/usePlaceSuggestions";
 import { PlaceCombobox } from "./PlaceCombobox";
 import { SuggestionStatus } from "./SuggestionStatus";
 
-/** Asks for the town whose point stands in for an address that is not listed. */
+/** Asks for the town whose coordinates are used for an address that is not listed. */
 export function NearbyTownField({ onSelect, onCancel }) {
   const { t } = useTranslation();
   const [text, setText] = useState("");

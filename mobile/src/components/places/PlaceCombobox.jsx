@@ -11,7 +11,11 @@ import { getOptionId, PlaceOptionList } from "./PlaceOptionList";
 
 function describePlace({ text, postcode, province, approximate }, t) {
   const isProvinceInText = text.endsWith(`(${province})`);
-  return [postcode, !isProvinceInText && province, approximate && t("placeField.approximate")]
+  return [
+    postcode,
+    province && !isProvinceInText && t("placeField.province", { province }),
+    approximate && t("placeField.approximate"),
+  ]
     .filter(Boolean)
     .join(" · ");
 }

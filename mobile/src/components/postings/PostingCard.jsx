@@ -36,8 +36,8 @@ function PositionsMeter({ positions, positionsFilled }) {
   );
 }
 
-/** What most needs the client's attention. */
-function AttentionPill({ posting }) {
+/** In order of priority: new responses, a status other than open, waiting responses. */
+function PriorityPill({ posting }) {
   const { t } = useTranslation();
   const now = useNow();
   if (posting.newResponseCount > 0) {
@@ -74,7 +74,7 @@ export const PostingCard = memo(function PostingCard({ posting }) {
       </PostingSummary>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <PositionsMeter positions={positions} positionsFilled={positionsFilled} />
-        <AttentionPill posting={posting} />
+        <PriorityPill posting={posting} />
       </View>
     </Card>
   );

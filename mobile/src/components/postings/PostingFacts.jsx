@@ -14,7 +14,7 @@ export function PostingFacts({ vacancy }) {
   const { formatShiftHours, formatTotalPay, formatRate, formatTimeAgo } = useFormats();
   return (
     <View className="gap-3 pt-5">
-      <SectionHeading title={t("postingDetail.about")} />
+      <SectionHeading title={t("vacancyDetail.about")} />
       <Card isPadded={false} className="px-4 py-1">
         <InfoRow icon={MapPinIcon} title={vacancy.locationText} />
         <Divider />
@@ -33,7 +33,7 @@ export function PostingFacts({ vacancy }) {
         ) : null}
       </Card>
       <Text variant="detail" className="text-center">
-        {t("postingDetail.posted", { time: formatTimeAgo(vacancy.createdAt) })}
+        {t("vacancyDetail.posted", { time: formatTimeAgo(vacancy.createdAt) })}
       </Text>
     </View>
   );

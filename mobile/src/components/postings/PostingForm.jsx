@@ -9,7 +9,7 @@ import { LockIcon } from "@/components/ui/icons";
 import { LocationField, PeriodFields, PositionsField, ShiftTypeField } from "./PostingFields";
 import { EditEffectHint, PayHint, ReachHint } from "./PostingHints";
 
-/** The one form of Post shift and Edit. `form` comes from usePostingForm; `notice` leads it. */
+/** The form of Post shift and Edit. `form` comes from usePostingForm; `notice` renders first. */
 export function PostingForm({ form, notice }) {
   const { t } = useTranslation();
   const {

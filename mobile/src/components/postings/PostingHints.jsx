@@ -1,4 +1,4 @@
-// Lines that follow the posting form as it changes.
+// Hints derived from the posting form's current values.
 import { toPartialPosting } from "@aflos/rules/posting-form";
 import { requiresConfirmation } from "@aflos/rules/postings";
 import { getDurationMs } from "@aflos/rules/time";

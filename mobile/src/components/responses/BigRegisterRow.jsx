@@ -19,7 +19,9 @@ export function BigRegisterRow({ bigNumber }) {
     <SettingsRow
       role="link"
       icon={IdCardIcon}
-      label={bigNumber ? `BIG ${bigNumber}` : t("receivedResponses.noBigNumber")}
+      label={
+        bigNumber ? t("profile.bigNumberValue", { bigNumber }) : t("receivedResponses.noBigNumber")
+      }
       description={t(bigNumber ? "responseDetail.lookUpNumber" : "responseDetail.lookUpName")}
       trailingIcon={ExternalLinkIcon}
       onPress={() => openBigRegister(bigNumber).catch(showErrorToast)}

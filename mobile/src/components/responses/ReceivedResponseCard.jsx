@@ -28,7 +28,9 @@ function ResponderRow({ response }) {
         </View>
         <View className="flex-row flex-wrap gap-x-2">
           <Text variant="detail">
-            {bigNumber ? `BIG ${bigNumber}` : t("receivedResponses.noBigNumber")}
+            {bigNumber
+              ? t("profile.bigNumberValue", { bigNumber })
+              : t("receivedResponses.noBigNumber")}
           </Text>
           {earlierShiftCount > 0 && (
             <Text variant="detail" weight="semibold" color="onGreen">

@@ -101,7 +101,7 @@ function RespondForm({ vacancy }) {
   const { forceClose } = useBottomSheet();
   const form = useRespondForm(vacancy);
 
-  // Also covers a response whose answer was lost, or that was sent from another device.
+  // Also covers a request that timed out but succeeded, or one from another device.
   useEffect(() => {
     if (vacancy.responded) forceClose();
   }, [vacancy.responded, forceClose]);

@@ -7,7 +7,7 @@ import { CalendarXIcon, CircleCheckIcon, LockIcon } from "@/components/ui/icons"
 import { useNow } from "@/hooks/useNow";
 import { ConfirmTermsBanner } from "./ConfirmTermsBanner";
 
-/** The one thing that the viewer must know before reading the vacancy, if any. */
+/** The banner for the vacancy's status or for the viewer's response, if either has one. */
 export function VacancyBanner({ vacancy }) {
   const { t } = useTranslation();
   const now = useNow();
