@@ -20,6 +20,8 @@ module.exports = {
   darkMode: "class",
   // Each Figtree weight is a font family of its own, so font-bold selects a family.
   corePlugins: { fontWeight: false },
+  // Otherwise every element in the browser gets some 50 unused variables.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: "transparent",
