@@ -1,7 +1,9 @@
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from "@aflos/rules/limits";
 import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Modal, Platform } from "react-native";
+import Toast from "react-native-toast-message";
 import { MAX_CACHE_AGE_MS } from "@/services/queryClient";
+import { showToast } from "@/services/toasts";
 import { createFakeApi } from "./fake-api/create-fake-api.js";
 import { buildVacancy } from "./fake-api/records.js";
 import { advanceTime, openLink, renderApp } from "./support/render-app.jsx";
@@ -29,6 +31,13 @@ describe("the keyboard", () => {
     });
     const [stickyView] = screen.UNSAFE_root.findAll(({ props }) => props.offset?.opened >= 0);
     expect(stickyView.props.offset).toEqual({ opened: 90 });
+  });
+
+  test("does not cover a confirmation toast", () => {
+    const showSpy = jest.spyOn(Toast, "show");
+    jest.spyOn(Keyboard, "isVisible").mockReturnValueOnce(true);
+    showToast("Copied");
+    expect(showSpy).toHaveBeenCalledWith(expect.objectContaining({ position: "top" }));
   });
 
   test("closes when a dialog opens", async () => {

@@ -121,3 +121,10 @@ test("an account with both roles sees its new responses while on the locum's tab
 
   await expect(page.getByRole("tab", { name: "Postings, 1 new" })).toBeVisible();
 });
+
+test("the browser tab's title follows the open screen", async ({ server, openApp }) => {
+  const page = await openApp(await server.createLocum(), "settings/language");
+  await expect(page).toHaveTitle("Language · Aflos");
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page).toHaveTitle("Feed · Aflos");
+});

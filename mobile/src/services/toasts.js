@@ -1,5 +1,5 @@
 import { SECOND_MS } from "@aflos/rules/limits";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 import { logger } from "@/utils/logger";
 import { RequestError } from "./RequestError";
@@ -13,9 +13,9 @@ export function showToast(text, { type = "success" } = {}) {
   Toast.show({
     type,
     text1: text,
-    // A confirmation must not cover the header that shows its result. The keyboard
-    // may be open during the other types.
-    position: type === "success" ? "bottom" : "top",
+    // A confirmation must not cover the header that shows its result. On Android the keyboard
+    // would cover a toast at the bottom.
+    position: type === "success" && !Keyboard.isVisible() ? "bottom" : "top",
     visibilityTime: DURATION_MS[type],
     onPress: () => Toast.hide(),
   });
