@@ -47,10 +47,16 @@ export async function ensureDatabase(name) {
   return getDatabaseUrl(name);
 }
 
-/** Creates a uniquely named database as a copy of `template`. */
-export async function createTemporaryDatabase({ purpose = "test", template = "template1" } = {}) {
+/** Creates a uniquely named database as a copy of `template`; "file_copy" suits a large one. */
+export async function createTemporaryDatabase({
+  purpose = "test",
+  template = "template1",
+  strategy = "wal_log",
+} = {}) {
   const name = `aflos_${purpose}_${randomBytes(6).toString("hex")}`;
-  await runAdminQuery(`CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(template)}`);
+  await runAdminQuery(
+    `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(template)} STRATEGY ${strategy}`,
+  );
   return {
     name,
     url: getDatabaseUrl(name),
