@@ -87,6 +87,8 @@ export const postingSchema = vacancySchema.extend({
   group: z.enum(POSTING_GROUPS),
   newResponseCount: z.int(),
   waitingResponseCount: z.int(),
+  bookedNames: z.array(z.string()),
+  hasWithdrawnBooking: z.boolean(),
   // Null while the matching locums are still being found.
   alertedCount: roundedLocumCountSchema.nullable(),
 });

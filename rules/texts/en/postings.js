@@ -16,6 +16,8 @@ export default {
     newResponses_other: "{{count}} new responses",
     waitingResponses_one: "1 waiting for you",
     waitingResponses_other: "{{count}} waiting for you",
+    booked: "Booked: {{names}}",
+    locumWithdrew: "Locum withdrew",
     alerting: "Alerting locums…",
     alerted_zero: "Fewer than 10 locums alerted",
     alerted_other: "About {{count, number}} locums alerted",

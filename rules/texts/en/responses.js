@@ -20,6 +20,7 @@ export default {
     posted: "Posted {{time}}",
     postedBy: "Posted {{time}} by {{name}}",
     yourResponse: "Your response",
+    withdrawn: "You withdrew your response",
     yourPosting: "Your posting",
     messageClient: "Message client",
     respond: "Respond",

@@ -16,6 +16,8 @@ export default {
     newResponses_other: "{{count}} nieuwe reacties",
     waitingResponses_one: "1 wacht op jou",
     waitingResponses_other: "{{count}} wachten op jou",
+    booked: "Geboekt: {{names}}",
+    locumWithdrew: "Boeking ingetrokken",
     alerting: "Meldingen worden verstuurd…",
     alerted_zero: "Minder dan 10 waarnemers bereikt",
     alerted_other: "Zo'n {{count, number}} waarnemers bereikt",

@@ -20,6 +20,7 @@ export default {
     posted: "Geplaatst: {{time}}",
     postedBy: "Geplaatst door {{name}}, {{time}}",
     yourResponse: "Jouw reactie",
+    withdrawn: "Je hebt je reactie ingetrokken",
     yourPosting: "Jouw vacature",
     messageClient: "Stuur bericht",
     respond: "Reageren",

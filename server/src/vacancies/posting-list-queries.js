@@ -35,7 +35,7 @@ export function findPostings(
        LIMIT $6
      )
      SELECT ${buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" })},
-            ${GROUP} AS "group", page.group_index, page.sort_time, response_counts.*,
+            ${GROUP} AS "group", page.group_index, page.sort_time, response_counts.*, bookings.*,
             CASE WHEN page.id NOT IN (SELECT unnest(vacancy_ids) FROM alert_runs)
               THEN coalesce(alert_counts.locum_count, 0)
             END AS alerted_count
@@ -49,6 +49,14 @@ export function findPostings(
        FROM responses
        WHERE responses.vacancy_id = page.id AND ${IS_WAITING_SQL}
      ) AS response_counts
+     CROSS JOIN LATERAL (
+       SELECT coalesce(array_agg(locum.display_name ORDER BY responses.accepted_at)
+                FILTER (WHERE responses.status = 'accepted' AND locum.deleted_at IS NULL), '{}')
+                AS booked_names,
+              count(*) FILTER (WHERE responses.status = 'withdrawn') > 0 AS has_withdrawn_booking
+       FROM responses JOIN users AS locum ON locum.id = responses.locum_id
+       WHERE responses.vacancy_id = page.id AND responses.accepted_at IS NOT NULL
+     ) AS bookings
      ORDER BY page.group_index, page.sort_time, page.id`,
     [clientId, now, ...cursor, rowLimit],
   );

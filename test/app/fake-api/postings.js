@@ -13,9 +13,10 @@ import { buildPage, buildVacancy, requireVacancy } from "./records.js";
 
 function listPostings({ state, user }) {
   const counts = { newResponseCount: 0, waitingResponseCount: 0, alertedCount: 0 };
+  const bookings = { bookedNames: [], hasWithdrawnBooking: false };
   return state.vacancies
     .filter(({ clientId }) => clientId === user.id)
-    .map((vacancy) => ({ ...vacancy, ...counts, group: "open" }));
+    .map((vacancy) => ({ ...vacancy, ...counts, ...bookings, group: "open" }));
 }
 
 export const postingRoutes = [

@@ -82,6 +82,33 @@ test("a viewed response is waiting but no longer new", async () => {
   assert.deepEqual([items[0].newResponseCount, items[0].waitingResponseCount], [1, 2]);
 });
 
+test("a posting names its booked locums only", async () => {
+  const vacancy = await publishVacancy(client, { positions: 2 });
+  await bookLocum({ client, vacancy, locum: await server.createLocum({ displayName: "Thijs" }) });
+  await respondToVacancy(await server.createLocum(), vacancy);
+
+  const { items } = await client.api.get("/vacancies?posted=me");
+
+  assert.deepEqual(items[0].bookedNames, ["Thijs"]);
+});
+
+test("a posting flags a withdrawn booking, but not a withdrawn waiting response", async () => {
+  const locum = await server.createLocum();
+  const responses = [
+    await bookLocum({ client, locum, vacancy: await publishOnDate("2027-01-12") }),
+    await respondToVacancy(locum, await publishOnDate("2027-01-13")),
+  ];
+  for (const { id } of responses)
+    await locum.api.patch(`/responses/${id}`, { status: "withdrawn" });
+
+  const { items } = await client.api.get("/vacancies?posted=me");
+
+  assert.deepEqual(
+    items.map((posting) => posting.hasWithdrawnBooking),
+    [true, false],
+  );
+});
+
 test("the tab's badge is the sum of the postings' new responses", async () => {
   const locum = await server.createLocum();
   const [ended, closed, deleted, open] = await Promise.all(

@@ -13,16 +13,16 @@ import { Text } from "@/components/ui/Text";
 import { useSignInForm } from "@/hooks/useSignInForm";
 import { openSignInFlow } from "@/services/accountPages";
 
-function SignInNotice({ failureMessage, hasSessionExpired }) {
+function SignInNotice({ failureMessage, hasSessionExpired, onRetry }) {
   const { t } = useTranslation();
   if (failureMessage) {
     return (
       <Banner
         role="alert"
-
         tint="red"
         icon={CircleAlertIcon}
         message={failureMessage}
+        action={{ label: t("actions.retry"), onPress: onRetry }}
       />
     );
   }
@@ -54,7 +54,7 @@ export function SignInScreen() {
           </Text>
           <Text color="muted">{t("signIn.subtitle")}</Text>
         </View>
-        <SignInNotice {...notice} />
+        <SignInNotice {...notice} onRetry={submit} />
         <FormTextField
           control={control}
           name="email"

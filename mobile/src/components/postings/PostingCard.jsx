@@ -4,6 +4,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
+import { UndoIcon } from "@/components/ui/icons";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { useNow } from "@/hooks/useNow";
@@ -36,7 +37,7 @@ function PositionsMeter({ positions, positionsFilled }) {
   );
 }
 
-/** In order of priority: new responses, a status other than open, waiting responses. */
+/** By priority: new responses, a status other than open, waiting responses, a withdrawal. */
 function PriorityPill({ posting }) {
   const { t } = useTranslation();
   const now = useNow();
@@ -46,7 +47,13 @@ function PriorityPill({ posting }) {
     );
   }
   if (!isOpen(posting, now)) return <PostingStatusPill vacancy={posting} />;
-  if (posting.waitingResponseCount === 0) return null;
+  if (posting.waitingResponseCount === 0) {
+    return (
+      posting.hasWithdrawnBooking && (
+        <Pill tint="red" icon={UndoIcon} label={t("postings.locumWithdrew")} />
+      )
+    );
+  }
   return (
     <Pill
       tint="blue"
@@ -58,7 +65,7 @@ function PriorityPill({ posting }) {
 export const PostingCard = memo(function PostingCard({ posting }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, alertedCount, positions, positionsFilled } = posting;
+  const { id, alertedCount, bookedNames, positions, positionsFilled } = posting;
   return (
     <Card
       testID="posting-card"
@@ -71,6 +78,11 @@ export const PostingCard = memo(function PostingCard({ posting }) {
             ? t("postings.alerting")
             : t("postings.alerted", { count: alertedCount })}
         </Text>
+        {bookedNames.length > 0 && (
+          <Text variant="detail" weight="semibold" color="onGreen" numberOfLines={2}>
+            {t("postings.booked", { names: bookedNames.join(", ") })}
+          </Text>
+        )}
       </PostingSummary>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <PositionsMeter positions={positions} positionsFilled={positionsFilled} />

@@ -25,7 +25,9 @@ function CardFooter({ response, onWithdraw }) {
       <ResponseObstaclePill response={response} vacancy={vacancy} party="locum" />
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">
         <ResponseStatusPill response={response} />
-        <Text variant="detail">{formatTimeAgo(response.updatedAt)}</Text>
+        <Text variant="detail" className="grow basis-16">
+          {formatTimeAgo(response.updatedAt)}
+        </Text>
         {isWaiting(response) && (
           <Button
             {...INLINE_BUTTON}

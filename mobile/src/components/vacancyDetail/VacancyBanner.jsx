@@ -3,7 +3,7 @@ import { hasEnded } from "@aflos/rules/time";
 import { getCurrentStatus } from "@aflos/rules/vacancy-status";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
-import { CalendarXIcon, CircleCheckIcon, LockIcon } from "@/components/ui/icons";
+import { CalendarXIcon, CircleCheckIcon, LockIcon, UndoIcon, XIcon } from "@/components/ui/icons";
 import { useNow } from "@/hooks/useNow";
 import { ConfirmTermsBanner } from "./ConfirmTermsBanner";
 
@@ -23,6 +23,12 @@ export function VacancyBanner({ vacancy }) {
   }
   if (isReleased(response)) {
     return <Banner tint="red" icon={CalendarXIcon} title={t("booking.released")} />;
+  }
+  if (response.status === "declined") {
+    return <Banner tint="red" icon={XIcon} title={t("statusLine.declined_other")} />;
+  }
+  if (response.status === "withdrawn") {
+    return <Banner tint="grey" icon={UndoIcon} title={t("vacancyDetail.withdrawn")} />;
   }
   if (isBooking(response) && !hasEnded(vacancy, now)) {
     return <Banner tint="green" icon={CircleCheckIcon} title={t("booking.confirmed")} />;
