@@ -97,6 +97,12 @@ test("a malformed link opens the first tab", async ({ server, openApp }) => {
   await expect(page).toHaveURL("feed");
 });
 
+test("the tab bar precedes its screen in the tab order", async ({ server, openApp }) => {
+  const page = await openApp(await server.createLocum(), "feed");
+  await page.getByRole("tab", { name: "Profile" }).press("Tab");
+  await expect(page.getByRole("button", { name: "Refresh" })).toBeFocused();
+});
+
 test("Back returns the keyboard focus to the card that was opened", async ({ server, openApp }) => {
   await publishVacancy(await server.createClient());
   const page = await openApp(await server.createLocum(), "feed");

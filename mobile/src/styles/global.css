@@ -22,7 +22,12 @@ body {
   visibility: hidden;
 }
 
-/* Activates the reading-order of ListCell. */
-div:has(> [data-list-cell]) {
+/* Activates the reading-order of ListCell and of the tab bar. */
+div:has(> [data-list-cell], > [role="tablist"]) {
   reading-flow: source-order;
+}
+
+/* The Tab key would otherwise reach the tab bar only after the last page of a list. */
+[role="tablist"] {
+  reading-order: -1;
 }

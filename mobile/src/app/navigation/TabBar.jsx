@@ -29,9 +29,6 @@ const TABS = {
 // Without the Postings tab, its count shows on Profile, which has the role switch.
 const LOCUM_TABS = { ...TABS, Profile: { ...TABS.Profile, badge: "newResponses" } };
 
-// Puts the bar before an endless list in the browser's tab order; see global.css.
-const TAB_ORDER_STYLE = Platform.select({ web: { readingOrder: "-1" } });
-
 function Tab({ name, icon, badge, badges, isSelected, onPress }) {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
@@ -78,7 +75,7 @@ export function TabBar({ state, navigation, insets }) {
     <View
       role="tablist"
       className="flex-row bg-header"
-      style={[{ paddingBottom: insets.bottom }, TAB_ORDER_STYLE]}
+      style={{ paddingBottom: insets.bottom }}
       onLayout={(event) => setTabBarHeight(event.nativeEvent.layout.height)}
     >
       {state.routes
