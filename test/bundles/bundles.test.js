@@ -1,6 +1,7 @@
 // Also produces the two web builds that the browser tests and screenshots use.
 import assert from "node:assert/strict";
 import { readdirSync, readFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { before, test } from "node:test";
 import { gzipSync } from "node:zlib";
@@ -30,7 +31,12 @@ function isUnshippedSource(source) {
 }
 
 before(() => {
-  const exportArguments = ["export", "--source-maps", "external"];
+  const exportArguments = [
+    "export",
+    "--source-maps",
+    "external",
+    `--max-workers=${availableParallelism()}`,
+  ];
   runExpo([...exportArguments, "--platform", "web"]);
   runExpo([...exportArguments, "--platform", "web", "--no-minify", "../dev/mobile"]);
   runExpo([
