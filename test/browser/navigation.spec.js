@@ -99,6 +99,7 @@ test("a malformed link opens the first tab", async ({ server, openApp }) => {
 
 test("the tab bar precedes its screen in the tab order", async ({ server, openApp }) => {
   const page = await openApp(await server.createLocum(), "feed");
+  await page.getByRole("button", { name: "Within 200 km" }).waitFor();
   await page.getByRole("tab", { name: "Profile" }).press("Tab");
   await expect(page.getByRole("button", { name: "Refresh" })).toBeFocused();
 });
