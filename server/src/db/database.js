@@ -1,8 +1,10 @@
-import { SECOND_MS } from "@aflos/rules/limits";
+import { MINUTE_MS, SECOND_MS } from "@aflos/rules/limits";
 import pg from "pg";
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+// A new connection starts without its prepared statements and catalog caches.
+const IDLE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -67,6 +69,7 @@ export function createDatabase({ connectionString, logger }) {
     types,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // JIT compilation takes longer than any of these queries.
     options: "-c jit=off -c timezone=UTC",
   });
