@@ -2,7 +2,7 @@ import { createPageSchema } from "@aflos/rules/schemas/common";
 import { placeSchema } from "@aflos/rules/schemas/places";
 import { buildPage } from "./records.js";
 
-export const AMERSFOORT = {
+const AMERSFOORT = {
   text: "Amersfoort",
   lat: 52.155,
   lng: 5.3875,

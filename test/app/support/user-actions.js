@@ -15,10 +15,6 @@ export function findTab(name, options) {
   return screen.findByRole(Platform.OS === "ios" ? "button" : "tab", { name, ...options });
 }
 
-export async function pressTab(name) {
-  await fireEventAsync.press(await findTab(name));
-}
-
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -27,7 +27,7 @@ const DISABLED_FEATURES = [
   "Translate",
 ];
 
-export function findChromium() {
+function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const directories = process.env.PATH.split(path.delimiter);
   const commandPaths = COMMAND_NAMES.flatMap((name) =>
