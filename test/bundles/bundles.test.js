@@ -38,7 +38,8 @@ before(() => {
     `--max-workers=${availableParallelism()}`,
   ];
   runExpo([...exportArguments, "--platform", "web"]);
-  runExpo([...exportArguments, "--platform", "web", "--no-minify", "../dev/mobile"]);
+  // Expo would read a directory that follows a boolean flag as the value of that flag.
+  runExpo([...exportArguments, "--no-minify", "--platform", "web", "../dev/mobile"]);
   runExpo([
     ...exportArguments,
     "--platform=ios",
