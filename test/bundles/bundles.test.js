@@ -30,18 +30,16 @@ function isUnshippedSource(source) {
   return /^\/(dev|test|bench)\//.test(source);
 }
 
+function exportApp(projectDirectory, flags) {
+  // The directory must not follow a boolean flag, which would take it as its value.
+  const commonFlags = [`--max-workers=${availableParallelism()}`, "--source-maps", "external"];
+  runExpo(["export", ...flags, ...commonFlags, projectDirectory]);
+}
+
 before(() => {
-  const exportArguments = [
-    "export",
-    "--source-maps",
-    "external",
-    `--max-workers=${availableParallelism()}`,
-  ];
-  runExpo([...exportArguments, "--platform", "web"]);
-  // Expo would read a directory that follows a boolean flag as the value of that flag.
-  runExpo([...exportArguments, "--no-minify", "--platform", "web", "../dev/mobile"]);
-  runExpo([
-    ...exportArguments,
+  exportApp(".", ["--platform=web"]);
+  exportApp("../dev/mobile", ["--platform=web"]);
+  exportApp(".", [
     "--platform=ios",
     "--platform=android",
     "--no-bytecode",
