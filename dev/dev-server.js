@@ -13,7 +13,7 @@ import { seedMarketplaceOnce } from "./seed/seed-marketplace.js";
 function createAppRedirect(appUrl) {
   return express
     .Router()
-    .use("/app", (request, response) => response.redirect(appUrl + request.url));
+    .use("/app", (request, response) => response.redirect(appUrl + request.originalUrl));
 }
 
 /** Starts the real server on the seeded dev database, with the push stand-in handed in. */
