@@ -32,6 +32,18 @@ test("a client signs in by keyboard and lands on My postings", async ({ server, 
   await expect(page.getByRole("tab")).toHaveText(["Postings", "Messages", "Profile"]);
 });
 
+test("Enter in the e-mail field moves the focus before the next keystroke", async ({ openApp }) => {
+  const page = await openApp(null, "sign-in");
+  const emailField = page.getByRole("textbox", { name: "E-mail address" });
+
+  const focusedLabel = await emailField.evaluate((input) => {
+    input.dispatchEvent(new KeyboardEvent("keydown", { key: "Enter", bubbles: true }));
+    return document.activeElement.ariaLabel;
+  });
+
+  expect(focusedLabel).toBe("Password");
+});
+
 test("a failed sign-in shows the server's message and can be retried", async ({
   server,
   openApp,

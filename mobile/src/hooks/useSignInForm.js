@@ -8,7 +8,7 @@ import { useSchemaForm } from "./useSchemaForm";
 export function useSignInForm() {
   const { secureStore } = useServices();
   const expiredUser = useAccount();
-  const { control, formState, handleSubmit, setError, setFocus } = useSchemaForm(signInSchema, {
+  const { control, formState, handleSubmit, setError } = useSchemaForm(signInSchema, {
     defaultValues: { email: expiredUser?.email ?? "", password: "" },
   });
 
@@ -25,7 +25,6 @@ export function useSignInForm() {
     isSubmitting: formState.isSubmitting,
     failureMessage: formState.errors.root?.server?.message,
     hasSessionExpired: formState.defaultValues.email !== "",
-    focusPassword: () => setFocus("password"),
     submit: () => !formState.isSubmitting && handleSubmit(submitCredentials)(),
   };
 }

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LanguageSwitch } from "@/components/auth/LanguageSwitch";
@@ -31,7 +32,9 @@ function SignInNotice({ failureMessage, hasSessionExpired, onRetry }) {
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const { control, submit, focusPassword, isSubmitting, ...notice } = useSignInForm();
+  const { control, submit, isSubmitting, ...notice } = useSignInForm();
+  // The form's setFocus is deferred, so an auto-typed password would start in the e-mail field.
+  const passwordRef = useRef(null);
   const actions = (
     <>
       <Button label={t("signIn.submit")} isLoading={isSubmitting} onPress={submit} />
@@ -65,9 +68,10 @@ export function SignInScreen() {
           autoCorrect={false}
           enterKeyHint="next"
           submitBehavior="submit"
-          onSubmitEditing={focusPassword}
+          onSubmitEditing={() => passwordRef.current.focus()}
         />
         <FormPasswordField
+          ref={passwordRef}
           control={control}
           name="password"
           label={t("signIn.password")}

@@ -1,22 +1,22 @@
-import { Controller } from "react-hook-form";
+import { useImperativeHandle, useRef } from "react";
+import { useController } from "react-hook-form";
 import { TextField } from "./TextField";
 
 /** A TextField bound to the field `name` of a react-hook-form `control`. */
-export function FormTextField({ control, name, ...props }) {
+export function FormTextField({ control, name, ref, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref: registerInput, value, onChange, onBlur } = field;
+  const inputRef = useRef(null);
+  useImperativeHandle(registerInput, () => inputRef.current);
+  useImperativeHandle(ref, () => inputRef.current);
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <TextField
-          ref={field.ref}
-          value={field.value}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
-          error={fieldState.error?.message}
-          {...props}
-        />
-      )}
+    <TextField
+      ref={inputRef}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
     />
   );
 }
