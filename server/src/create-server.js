@@ -1,18 +1,12 @@
-import http from "node:http";
-import { SECOND_MS } from "@aflos/rules/limits";
 import { createApp } from "./create-app.js";
-import { closeHttpServer, listenOnPort } from "./http/listener.js";
+import { closeHttpServer, createHttpServer, listenOnPort } from "./http/listener.js";
 import { createBackgroundJobs } from "./jobs/background-jobs.js";
 import { createLive } from "./live/create-live.js";
-
-// Longer than the usual proxy's 60 s, so that a proxy never reuses a connection that is closing.
-const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 
 /** `services` holds the external dependencies (see createServices); the caller closes them. */
 export function createServer(services, appOptions) {
   const context = { ...services, live: createLive(services) };
-  const httpServer = http.createServer(createApp(context, appOptions));
-  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  const httpServer = createHttpServer(createApp(context, appOptions));
   const jobs = createBackgroundJobs(context);
 
   return {
