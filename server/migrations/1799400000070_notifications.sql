@@ -10,9 +10,11 @@ CREATE INDEX device_tokens_by_user ON device_tokens (user_id);
 CREATE INDEX device_tokens_by_access_token ON device_tokens (access_token_hash);
 
 -- Vacancies that became open together and whose matching locums are still to be found.
+-- A run has a row per segment, a fixed range of user ids, so that sending starts after the first.
 CREATE TABLE alert_runs (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  vacancy_ids bigint[] NOT NULL
+  vacancy_ids bigint[] NOT NULL,
+  segment integer NOT NULL
 );
 
 -- alert_log, alert_counts and deliveries have no foreign keys to users or vacancies: those rows
@@ -29,8 +31,10 @@ CREATE TABLE alert_log (
 CREATE INDEX alert_log_by_user ON alert_log (user_id);
 
 CREATE TABLE alert_counts (
-  vacancy_id bigint PRIMARY KEY,
-  locum_count integer NOT NULL
+  vacancy_id bigint NOT NULL,
+  segment integer NOT NULL,
+  locum_count integer NOT NULL,
+  PRIMARY KEY (vacancy_id, segment)
 );
 
 -- A row lasts from a user's first unread message until they read the conversation.

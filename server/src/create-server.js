@@ -2,10 +2,15 @@ import { createApp } from "./create-app.js";
 import { closeHttpServer, createHttpServer, listenOnPort } from "./http/listener.js";
 import { createBackgroundJobs } from "./jobs/background-jobs.js";
 import { createLive } from "./live/create-live.js";
+import { createFeedLoader } from "./search/feed-loader.js";
 
 /** `services` holds the external dependencies (see createServices); the caller closes them. */
 export function createServer(services, appOptions) {
-  const context = { ...services, live: createLive(services) };
+  const context = {
+    ...services,
+    live: createLive(services),
+    feedLoader: createFeedLoader(services),
+  };
   const httpServer = createHttpServer(createApp(context, appOptions));
   const jobs = createBackgroundJobs(context);
 

@@ -24,15 +24,12 @@ export function listInvolvedUsers(db, vacancyIds) {
 
 /** Resolves with `{ userId, vacancyIds }` for each of `userIds` whose wishes match any. */
 export function listMatchingLocums(db, { vacancyIds, userIds }, now) {
-  const relations = { vacancy: "vacancies", locum: "users", wishes: "preferences" };
   return db.queryRows(
-    `SELECT users.id AS user_id, array_agg(vacancies.id) AS vacancy_ids
-     FROM users
-     JOIN preferences ON preferences.user_id = users.id
-     JOIN vacancies ON vacancies.id = ANY($1)
-     WHERE users.id = ANY($2) AND preferences.user_id = ANY($2) AND 'locum' = ANY(users.roles)
-       AND ${buildMatchRuleSql({ ...relations, now: "$3" })}
-     GROUP BY users.id`,
+    `SELECT user_id, array_agg(vacancies.id) AS vacancy_ids
+     FROM match_criteria, vacancies
+     WHERE vacancies.id = ANY($1) AND user_id = ANY($2)
+       AND ${buildMatchRuleSql({ vacancy: "vacancies", criteria: "match_criteria", now: "$3" })}
+     GROUP BY user_id`,
     [vacancyIds, userIds, now],
   );
 }

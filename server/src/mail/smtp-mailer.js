@@ -1,26 +1,23 @@
 import { SECOND_MS } from "@aflos/rules/limits";
 import { createTransport } from "nodemailer";
+import { composeMessage } from "./compose-message.js";
 
 const BULK_CONNECTION_COUNT = 20;
 export const PRIORITY_CONNECTION_COUNT = 5;
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
-const BASE64_LINE = /.{1,76}/g;
 
-function createPool({ smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS }, maxConnections) {
-  const pool = createTransport(
-    {
-      url: smtpUrl,
-      pool: true,
-      maxConnections,
-      maxMessages: Infinity,
-      // A requeue after a dropped connection could deliver a mail twice.
-      maxRequeues: 0,
-      connectionTimeout: timeoutMs,
-      greetingTimeout: timeoutMs,
-      socketTimeout: timeoutMs,
-    },
-    { from: mailFrom, headers: { "Auto-Submitted": "auto-generated" } },
-  );
+function createPool({ smtpUrl, timeoutMs = DEFAULT_TIMEOUT_MS }, maxConnections) {
+  const pool = createTransport({
+    url: smtpUrl,
+    pool: true,
+    maxConnections,
+    maxMessages: Infinity,
+    // A requeue after a dropped connection could deliver a mail twice.
+    maxRequeues: 0,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  });
   // A connection error does not tell whether any content went out, but the content stream does.
   pool.use("stream", ({ message, data }, done) => {
     message.processFunc((contentStream) => {
@@ -32,17 +29,6 @@ function createPool({ smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS }, maxCo
   return pool;
 }
 
-// nodemailer's streaming encoders take over a third of a mail's CPU time.
-function encodeBodyPart(contentType, content) {
-  const lines = [
-    `Content-Type: ${contentType}; charset=utf-8`,
-    "Content-Transfer-Encoding: base64",
-    "",
-    ...Buffer.from(content).toString("base64").match(BASE64_LINE),
-  ];
-  return { raw: lines.join("\r\n") };
-}
-
 function classifyFailure({ responseCode, command }, hasSentContent) {
   if (!responseCode) return hasSentContent ? "unknown" : "deferred";
   // Any other 5xx, such as for AUTH or MAIL FROM, ends when the operator corrects the settings.
@@ -51,7 +37,7 @@ function classifyFailure({ responseCode, command }, hasSentContent) {
 }
 
 /** Bulk mail has its own connections, so that no other mail waits behind an alert run. */
-export function createSmtpMailer({ logger, ...options }) {
+export function createSmtpMailer({ logger, mailFrom, ...options }) {
   const bulkPool = createPool(options, BULK_CONNECTION_COUNT);
   const priorityPool = createPool(options, PRIORITY_CONNECTION_COUNT);
 
@@ -60,12 +46,10 @@ export function createSmtpMailer({ logger, ...options }) {
      * Never rejects. Resolves with the outcome: "sent"; "deferred" (not sent, worth a retry);
      * "refused" (not sent, permanently); or "unknown" (the server may have accepted it).
      */
-    async send({ text, html, ...fields }, { isBulk = false, signal } = {}) {
+    async send(mail, { isBulk = false, signal } = {}) {
       let contentStream;
       const message = {
-        ...fields,
-        text: encodeBodyPart("text/plain", text.replace(/\r?\n/g, "\r\n")),
-        html: encodeBodyPart("text/html", html),
+        ...composeMessage({ from: mailFrom, ...mail }),
         signal,
         onContentStream: (stream) => (contentStream = stream),
       };

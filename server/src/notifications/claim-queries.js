@@ -32,12 +32,12 @@ const CLAIMED_VACANCIES_SQL = `
   SELECT vacancies.id::text, type, location_text AS "locationText", start_at AS "startAt",
          end_at AS "endAt", rate_per_hour AS "ratePerHour",
          ${buildPracticeNameSql("clients")} AS "practiceName",
-         ${buildDistanceSql({ vacancy: "vacancies", locum: "users" })} AS "distanceKm"
+         ${buildDistanceSql({ vacancy: "vacancies", criteria: "match_criteria" })} AS "distanceKm"
   FROM vacancies
   JOIN users AS clients ON clients.id = vacancies.client_id
   WHERE vacancies.id = ANY (claimed.vacancy_ids) AND (
     NOT $2::boolean
-    OR ${buildMatchRuleSql({ vacancy: "vacancies", locum: "users", wishes: "preferences", now: "$3" })}
+    OR ${buildMatchRuleSql({ vacancy: "vacancies", criteria: "match_criteria", now: "$3" })}
   )
   ORDER BY start_at`;
 
@@ -68,7 +68,8 @@ const CLAIM_DELIVERIES = `
          ARRAY(SELECT to_json(vacancy) FROM (${CLAIMED_VACANCIES_SQL}) AS vacancy) AS vacancies
   FROM claimed
   JOIN users ON users.id = claimed.user_id
-  LEFT JOIN preferences ON preferences.user_id = users.id`;
+  LEFT JOIN preferences ON preferences.user_id = users.id
+  LEFT JOIN match_criteria ON match_criteria.user_id = users.id`;
 
 /** Leases a lane's next deliveries, and resolves with them and all that is needed to render them. */
 export function claimDeliveries(db, { channel, isAlert, batchSize }, now) {

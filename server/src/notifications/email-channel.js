@@ -84,7 +84,7 @@ const buildContent = cacheForAlerts((context, delivery) => {
 
 function buildMail(context, delivery) {
   const { settingsLink, unsubscribeLabel, ...content } = buildContent(context, delivery);
-  const to = { address: delivery.email };
+  const to = delivery.email;
   if (isAlwaysMailed(delivery)) return { to, ...renderMail(content) };
 
   const url = createUnsubscribeUrl(context.settings, delivery.userId);

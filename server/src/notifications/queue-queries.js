@@ -37,14 +37,6 @@ export function insertVacancyNotices(db, notice) {
   return db.execute(INSERT_VACANCY_NOTICES, values);
 }
 
-/** Queues the alerts for `vacancyIds`, which reach each matching locum as one alert per channel. */
-export function queueAlertRun(transaction, vacancyIds) {
-  return transaction.execute(
-    `WITH run AS (INSERT INTO alert_runs (vacancy_ids) VALUES ($1)) SELECT ${WAKE_SENDERS_SQL}`,
-    [vacancyIds],
-  );
-}
-
 export async function deleteUserNotifications(transaction, userId) {
   await transaction.execute("DELETE FROM message_notices WHERE user_id = $1", [userId]);
   await transaction.execute("DELETE FROM deliveries WHERE user_id = $1", [userId]);

@@ -2,9 +2,10 @@ import { setMaxListeners } from "node:events";
 import { SECOND_MS } from "@aflos/rules/limits";
 import { createConsumer } from "../jobs/consumer.js";
 import { PRIORITY_CONNECTION_COUNT } from "../mail/smtp-mailer.js";
+import { expandNextSegment } from "./alert-run-queries.js";
 import { claimDeliveries, listDueQueues } from "./claim-queries.js";
 import { deliverBatch, recoverAbandonedDeliveries } from "./deliver-batch.js";
-import { expandNextAlertRun, expandMessageNotices } from "./recipient-queries.js";
+import { expandMessageNotices } from "./message-notice-queries.js";
 
 // Jobs wake the senders for new work. Polling finds retries, delayed notices and what a killed
 // process left.
@@ -43,7 +44,7 @@ function defineQueues(context, signal) {
       name: "alert_runs",
       concurrency: 2,
       claimWork: () =>
-        expandNextAlertRun(db, { hasPush: Boolean(context.pushSender), now: clock.now() }),
+        expandNextSegment(db, { hasPush: Boolean(context.pushSender), now: clock.now() }),
     },
     { name: "message_notices", claimWork: () => expandMessageNotices(db, clock.now()) },
     { name: "abandoned_deliveries", claimWork: () => recoverAbandonedDeliveries(context) },

@@ -1,4 +1,5 @@
-import { buildOpaqueParameterSql, PREFIX_END, TOWN_LABEL_SQL } from "./place-sql.js";
+import { buildOpaqueParameterSql } from "../db/parameter-sql.js";
+import { PREFIX_END, TOWN_LABEL_SQL } from "./place-sql.js";
 
 const MAX_STREET_COUNT = 20;
 const MAX_POSTCODE_RANGE_COUNT = 50;

@@ -14,11 +14,3 @@ END || ')', '')`;
 
 /** Sorts after every character of a key or postcode, so it closes the index range of a prefix. */
 export const PREFIX_END = "~";
-
-/**
- * A parameter whose value the planner cannot see. PostgreSQL then reuses one plan for a prepared
- * statement; planning these statements takes several times as long as running them.
- */
-export function buildOpaqueParameterSql(position, type) {
-  return `(SELECT $${position}::${type})::${type}`;
-}

@@ -1,5 +1,6 @@
-import { buildDistanceSql } from "../vacancies/distance-sql.js";
-import { buildOpaqueParameterSql, PREFIX_END, TOWN_LABEL_SQL } from "./place-sql.js";
+import { buildDistanceSql, selectUnitVectorSql } from "../vacancies/distance-sql.js";
+import { buildOpaqueParameterSql } from "../db/parameter-sql.js";
+import { PREFIX_END, TOWN_LABEL_SQL } from "./place-sql.js";
 
 const TOWN_COLUMNS_SQL = `
   towns.id, towns.name, ${TOWN_LABEL_SQL} AS label, towns.municipality, towns.province,
@@ -23,13 +24,14 @@ const SELECT_NEAREST_TOWN = {
   name: "select-nearest-town",
   text: `
     SELECT ${TOWN_COLUMNS_SQL},
-      ${buildDistanceSql({ vacancy: "towns", locum: "origin" })} AS distance_km
+      ${buildDistanceSql({ vacancy: "centre", criteria: "origin" })} AS distance_km
     FROM (
       SELECT * FROM towns WHERE NOT is_district
       ORDER BY (lat - $1) * (lat - $1) + (lng - $2) * (lng - $2) * $3, id
       LIMIT 1
     ) AS towns,
-    (SELECT $1::float8 AS home_lat, $2::float8 AS home_lng) AS origin`,
+    LATERAL (SELECT ${selectUnitVectorSql({ lat: "towns.lat", lng: "towns.lng" })}) AS centre,
+    (SELECT ${selectUnitVectorSql({ lat: "$1", lng: "$2", prefix: "home_" })}) AS origin`,
 };
 
 /** Resolves with a row for each town key that is one of `keys` or starts with one of `prefixes`. */

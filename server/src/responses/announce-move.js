@@ -1,6 +1,6 @@
 import { appendResponseEvent } from "../messages/append-response-event.js";
 import { queueNotices } from "../notifications/queue-notices.js";
-import { queueAlertRun } from "../notifications/queue-queries.js";
+import { queueAlertRun } from "../notifications/alert-run-queries.js";
 import { listCompetingVacancyIds, listVacancyStatuses } from "./move-queries.js";
 
 const THREAD_EVENT_BY_MOVE = {

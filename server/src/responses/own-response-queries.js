@@ -23,7 +23,7 @@ const LISTS = {
 };
 
 const VACANCY_JSON_SQL = buildJsonObjectSql(
-  buildListedVacancyColumnsSql({ vacancy: "vacancies", viewer: "locum", now: NOW }),
+  buildListedVacancyColumnsSql({ vacancy: "vacancies", viewer: "viewer", now: NOW }),
 );
 
 export function getOwnResponseSortKey(filter, row) {
@@ -47,7 +47,7 @@ export function listOwnResponses(db, { locumId, filter, cursor = [null, null], r
     FROM page
     JOIN responses ON responses.id = page.id
     JOIN vacancies ON vacancies.id = responses.vacancy_id
-    JOIN users AS locum ON locum.id = $1
+    JOIN match_criteria AS viewer ON viewer.user_id = $1
     ${orderSql}`;
   const statement = { name: `select-own-responses-${filter}`, text };
   return db.queryRows(statement, [locumId, now, ...cursor, rowCount]);

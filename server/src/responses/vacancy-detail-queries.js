@@ -10,12 +10,12 @@ import {
 const NOW = "$3::timestamptz";
 
 const IS_INVOLVED_SQL = `
-  vacancies.client_id = viewer.id
+  vacancies.client_id = viewer.user_id
   OR responses.id IS NOT NULL
   OR EXISTS (SELECT FROM conversations WHERE vacancy_id = $1 AND locum_id = $2)`;
 
 const IS_PUBLIC_SQL = `
-  vacancies.removed_at IS NULL AND NOT ${isBlockedSql("viewer.id", "client.id")}`;
+  vacancies.removed_at IS NULL AND NOT ${isBlockedSql("viewer.user_id", "client.id")}`;
 
 const SELECT_VACANCY_DETAIL = {
   name: "select-vacancy-detail",
@@ -29,13 +29,13 @@ const SELECT_VACANCY_DETAIL = {
            (SELECT ${buildJsonObjectSql(SHIFT_REFERENCE_COLUMNS_SQL)}
             FROM vacancies AS shift
             WHERE shift.id = (
-              SELECT other_booking.vacancy_id ${buildOverlappingBookingsSql("viewer.id")}
+              SELECT other_booking.vacancy_id ${buildOverlappingBookingsSql("viewer.user_id")}
               ORDER BY other_booking.booked_period LIMIT 1
             )) AS overlapping_shift
     FROM vacancies
     JOIN users AS client ON client.id = vacancies.client_id
-    JOIN users AS viewer ON viewer.id = $2
-    LEFT JOIN responses ON responses.vacancy_id = vacancies.id AND responses.locum_id = viewer.id
+    JOIN match_criteria AS viewer ON viewer.user_id = $2
+    LEFT JOIN responses ON responses.vacancy_id = vacancies.id AND responses.locum_id = viewer.user_id
     WHERE vacancies.id = $1 AND ((${IS_PUBLIC_SQL}) OR ${IS_INVOLVED_SQL})`,
 };
 

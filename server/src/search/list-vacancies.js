@@ -1,7 +1,7 @@
 import { DISTANCE_FILTER_RANGE } from "@aflos/rules/limits";
 import { requireRole } from "../accounts/authenticate.js";
 import { buildPage } from "../http/paging.js";
-import { selectCallerAndFeed, selectSearchJsonLines } from "./queries.js";
+import { selectSearchJsonLines } from "./queries.js";
 import { SORT_DEFINITIONS } from "./sort-order-sql.js";
 
 const NEARBY_MARGIN_KM = 10;
@@ -20,13 +20,8 @@ function serializePage(lines, { sort, limit }) {
 }
 
 /** The hottest route: one statement looks up the token, the wishes and the page. */
-export async function listFeed({ db, clock }, { tokenHash, admit, query: { cursor, limit } }) {
-  const row = await selectCallerAndFeed(db, {
-    now: clock.now(),
-    tokenHash,
-    rowCount: limit + 1,
-    after: cursor?.after,
-  });
+export async function listFeed({ feedLoader }, { tokenHash, admit, query: { cursor, limit } }) {
+  const row = await feedLoader.load({ tokenHash, rowCount: limit + 1, after: cursor?.after });
   requireRole(await admit(row), "locum");
   return serializePage(splitLines(row.jsonLines), { sort: "newest", limit });
 }

@@ -1,66 +1,16 @@
 import { VACANCY_TYPES } from "@aflos/rules/enums";
+import { toCents } from "@aflos/rules/money";
 import { DISTANCE_STEP_KM, RATE_STEP_EUROS } from "@aflos/rules/search-filters";
 import { DUTCH_TIME_ZONE } from "@aflos/rules/time";
-import { selectCallerSql } from "../accounts/caller-sql.js";
 import { buildDistanceSql } from "../vacancies/distance-sql.js";
-import { buildDayStartSql, buildMatchRuleSql } from "../vacancies/match-rule-sql.js";
-import { buildListedVacancyColumnsSql } from "../vacancies/vacancy-sql.js";
-import { buildAfterCursorSql, buildOrderBySql } from "./sort-order-sql.js";
-
-// Every statement in this file has the current time as $1, and the relations locum and wishes.
-const MATCH_RULE = buildMatchRuleSql({
-  vacancy: "vacancies",
-  locum: "locum",
-  wishes: "wishes",
-  now: "$1",
-});
-
-// A second look-up, so that finding a page reads only an index, and only its rows are fetched.
-const ITEM_JSON = `(
-  SELECT to_json(item)
-  FROM (
-    SELECT ${buildListedVacancyColumnsSql({ vacancy: "listed", viewer: "locum", now: "$1" })}
-    FROM vacancies AS listed WHERE listed.id = vacancies.id
-  ) AS item
-)`;
-
-/** One text with a line of JSON per vacancy; `matches` holds the FROM and WHERE clauses. */
-function buildJsonLinesSql({ matches, sort, rowCount }) {
-  return `array_to_string(
-    ARRAY(SELECT ${ITEM_JSON} ${matches} ORDER BY ${buildOrderBySql(sort)} LIMIT ${rowCount}),
-    E'\\n'
-  )`;
-}
-
-// The planner cannot see the wishes, so it expects one match and finds all indexes equally cheap.
-// The subquery hides the cursor too, which makes the index in feed order the cheapest on every page.
-const FEED_MATCHES = `
-  FROM vacancies
-  WHERE ${MATCH_RULE}
-    AND (vacancies.created_at, vacancies.id) < (SELECT $4::timestamptz, $5::bigint)`;
-const FEED_START_CURSOR = ["infinity", "0"];
-const SELECT_FEED = {
-  name: "select-feed",
-  text: `
-    SELECT locum.id, locum.roles, locum.language, locum.token_expires_at,
-           ${buildJsonLinesSql({ matches: FEED_MATCHES, sort: "newest", rowCount: "$3" })} AS json_lines
-    FROM (${selectCallerSql({ tokenHash: "$2", now: "$1" })}) AS locum
-    JOIN preferences AS wishes ON wishes.user_id = locum.id`,
-};
-
-/** Resolves with the caller's row plus `jsonLines`, or with undefined for an invalid token. */
-export function selectCallerAndFeed(db, { now, tokenHash, rowCount, after = FEED_START_CURSOR }) {
-  return db.queryRow(SELECT_FEED, [now, tokenHash, rowCount, ...after]);
-}
+import { buildJsonLinesSql, MATCH_RULE, RELATIONS } from "./match-list-sql.js";
+import { buildAfterCursorSql } from "./sort-order-sql.js";
 
 // Searches are not prepared statements: their best plan depends on the filter values.
 const SEARCH_MATCHES = `
-  FROM vacancies,
-    (SELECT $2::bigint AS id, $3::float8 AS home_lat, $4::float8 AS home_lng) AS locum,
-    (SELECT $5::text[] AS types, $6::integer AS max_distance_km, $7::date AS date_from,
-            $8::integer AS min_positions, $9::numeric AS min_rate) AS wishes
+  FROM vacancies, build_match_criteria($2, $3, $4, $5, $6, $7, $8, $9, true) AS criteria
   WHERE ${MATCH_RULE}
-    AND ($10::date IS NULL OR vacancies.start_at < ${buildDayStartSql("$10::date + 1")})`;
+    AND ($10::date IS NULL OR vacancies.start_at < get_dutch_day_start($10::date + 1))`;
 
 function listSearchValues({ now, locum, filters }) {
   return [
@@ -88,7 +38,7 @@ export async function selectSearchJsonLines(db, search, { sort, rowCount, after 
 
 // A counter per type, because GROUP BY may sort all matches.
 const COUNT_FIELDS = VACANCY_TYPES.map(
-  (type) => `'${type}', count(*) FILTER (WHERE vacancies.type = '${type}')`,
+  (type) => `'${type}', count(*) FILTER (WHERE vacancies.type_bit = get_type_bit('${type}'))`,
 );
 
 export async function countMatchesByType(db, search) {
@@ -99,7 +49,7 @@ export async function countMatchesByType(db, search) {
   return countByType;
 }
 
-const DISTANCE = buildDistanceSql({ vacancy: "vacancies", locum: "locum" });
+const DISTANCE = buildDistanceSql(RELATIONS);
 const START_DATE = `(vacancies.start_at AT TIME ZONE '${DUTCH_TIME_ZONE}')::date`;
 
 // Per filter, the narrowest value that admits a vacancy, and the order from narrow to wide.
@@ -109,12 +59,12 @@ const THRESHOLDS = {
     direction: "ASC",
   },
   minRate: {
-    sql: `floor(vacancies.rate_per_hour / ${RATE_STEP_EUROS}) * ${RATE_STEP_EUROS}`,
+    sql: `vacancies.rate_cents / ${toCents(RATE_STEP_EUROS)} * ${RATE_STEP_EUROS}`,
     direction: "DESC",
   },
   dateFrom: { sql: START_DATE, direction: "DESC" },
   dateUntil: { sql: START_DATE, direction: "ASC" },
-  minPositions: { sql: "vacancies.positions - vacancies.positions_filled", direction: "DESC" },
+  minPositions: { sql: "vacancies.positions_left", direction: "DESC" },
 };
 
 /**

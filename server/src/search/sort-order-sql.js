@@ -1,3 +1,4 @@
+import { toCents } from "@aflos/rules/money";
 import { idSchema, instantSchema } from "@aflos/rules/schemas/common";
 import { z } from "zod";
 import { buildDistanceSql } from "../vacancies/distance-sql.js";
@@ -11,15 +12,15 @@ const START = {
 };
 const CREATION = { ...START, sql: "vacancies.created_at", getValue: (item) => item.createdAt };
 const DISTANCE = {
-  sql: `coalesce(${buildDistanceSql({ vacancy: "vacancies", locum: "locum" })}, 0)`,
+  sql: `coalesce(${buildDistanceSql({ vacancy: "vacancies", criteria: "criteria" })}, 0)`,
   getValue: (item) => item.distanceKm ?? 0,
   schema: z.int32(),
 };
 // Negated, because a row comparison needs all keys to run in one direction.
 const NEGATED_RATE = {
-  sql: "-vacancies.rate_per_hour",
-  getValue: (item) => -item.ratePerHour,
-  schema: z.number(),
+  sql: "-vacancies.rate_cents",
+  getValue: (item) => -toCents(item.ratePerHour),
+  schema: z.int32(),
 };
 
 export const SORT_DEFINITIONS = {

@@ -37,11 +37,11 @@ export function findPostings(
      SELECT ${buildVacancyColumnsSql({ vacancy: "vacancies", now: "$2" })},
             ${GROUP} AS "group", page.group_index, page.sort_time, response_counts.*, bookings.*,
             CASE WHEN page.id NOT IN (SELECT unnest(vacancy_ids) FROM alert_runs)
-              THEN coalesce(alert_counts.locum_count, 0)
+              THEN (SELECT coalesce(sum(locum_count), 0)::integer
+                    FROM alert_counts WHERE vacancy_id = page.id)
             END AS alerted_count
      FROM page
      JOIN vacancies ON vacancies.id = page.id
-     LEFT JOIN alert_counts ON alert_counts.vacancy_id = page.id
      CROSS JOIN LATERAL (
        SELECT count(*) FILTER (WHERE ${isNewResponseSql("$2")})::int
                 AS new_response_count,

@@ -5,7 +5,7 @@ import { lockCaller } from "../accounts/lock-caller.js";
 import { ApiError } from "../http/api-error.js";
 import { runIdempotently } from "../http/idempotency.js";
 import { requireNoIssues } from "../http/parse-input.js";
-import { queueAlertRun } from "../notifications/queue-queries.js";
+import { queueAlertRun } from "../notifications/alert-run-queries.js";
 import { countPublishedSince, findOwnVacancy, insertVacancies } from "./queries.js";
 
 async function requireDailyAllowance(transaction, { clientId, postingCount, now }) {

@@ -51,7 +51,7 @@ export function buildVacancyColumnsSql({ vacancy, now }) {
  */
 function buildOverlapSql({ vacancy, viewer, now }) {
   const bookings = `
-    responses AS booking WHERE booking.locum_id = ${viewer}.id AND booking.status = 'accepted'`;
+    responses AS booking WHERE booking.locum_id = ${viewer}.user_id AND booking.status = 'accepted'`;
   const earliestOpenStart = `${now}::timestamptz - interval '${MAX_SHIFT_HOURS} hours'`;
   return `(
     tstzrange(${vacancy}.start_at, ${vacancy}.end_at) && ANY (ARRAY(
@@ -62,14 +62,14 @@ function buildOverlapSql({ vacancy, viewer, now }) {
   )`;
 }
 
-/** The fields of listedVacancySchema. `viewer` names a relation with id, home_lat and home_lng. */
+/** The fields of listedVacancySchema. `viewer` names a relation of match_criteria. */
 export function buildListedVacancyColumnsSql({ vacancy, viewer, now }) {
   return `
     ${buildVacancyColumnsSql({ vacancy, now })},
-    ${buildDistanceSql({ vacancy, locum: viewer })} AS "distanceKm",
+    ${buildDistanceSql({ vacancy, criteria: viewer })} AS "distanceKm",
     EXISTS (
       SELECT FROM responses AS own_response
-      WHERE own_response.locum_id = ${viewer}.id AND own_response.vacancy_id = ${vacancy}.id
+      WHERE own_response.locum_id = ${viewer}.user_id AND own_response.vacancy_id = ${vacancy}.id
     ) AS "responded",
     ${buildOverlapSql({ vacancy, viewer, now })} AS "overlapsBooking"`;
 }

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, afterEach, test } from "node:test";
+import { USERS_PER_SEGMENT } from "../../../server/src/notifications/alert-run-queries.js";
 import { enablePush } from "../../support/enable-push.js";
 import { bookLocum, publishVacancy } from "../../support/fixtures.js";
 import { startTestServer } from "../../support/test-server.js";
@@ -212,4 +213,16 @@ test("an unsubscribe link does not work for another user id", async () => {
 
   assert.equal(response.status, 404);
   assert.equal((await otherLocum.api.get("/preferences")).notifyEmail, true);
+});
+
+test("locums on both sides of a segment boundary are each alerted and counted once", async () => {
+  await server.db.execute(`ALTER TABLE users ALTER id RESTART WITH ${USERS_PER_SEGMENT - 5}`);
+  const locums = await Promise.all(Array.from({ length: 10 }, () => server.createLocum()));
+
+  const vacancy = await publishAndDeliver();
+
+  const mailCounts = locums.map(({ email }) => server.inbox.listMailsTo(email).length);
+  assert.deepEqual(mailCounts, Array(10).fill(1));
+  const { items } = await client.api.get("/vacancies?posted=me&limit=100");
+  assert.equal(items.find(({ id }) => id === vacancy.id).alertedCount, 10);
 });

@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { after, before, beforeEach, test } from "node:test";
+import { hashToken } from "../../../server/src/accounts/access-tokens.js";
 import { bookLocum, publishVacancy, respondToVacancy } from "../../support/fixtures.js";
 import { TEST_START_TIME } from "../../support/test-clock.js";
 import { startTestServer } from "../../support/test-server.js";
+import { waitUntil } from "../../support/wait-until.js";
 import { buildPeriod, closeAllVacancies, fetchFeed, listIds } from "./search-support.js";
 
 let server, client, locum;
@@ -107,4 +109,44 @@ test("a client without the locum role gets a 403", async () => {
 test("a signed-out token gets a 401", async () => {
   await locum.api.post("/auth/sign-out");
   assert.equal((await locum.api.request("GET", "/vacancies?matching=me")).status, 401);
+});
+
+test("requests that share a statement each get their own caller and page", async () => {
+  await publishVacancy(client);
+  await publishVacancy(client);
+  const unmatchedLocum = await server.createLocum();
+  await unmatchedLocum.api.put("/preferences", { minRate: 300 });
+
+  const rows = await server.context.feedLoader.loadMany([
+    { tokenHash: hashToken(unmatchedLocum.token), rowCount: 2 },
+    { tokenHash: hashToken("invalid"), rowCount: 2 },
+    { tokenHash: hashToken(locum.token), rowCount: 1 },
+    { tokenHash: hashToken(locum.token), rowCount: 2 },
+  ]);
+
+  assert.deepEqual(
+    rows.map((row) => row && [row.id, row.jsonLines.split("\n").filter(Boolean).length]),
+    [[unmatchedLocum.id, 0], undefined, [locum.id, 1], [locum.id, 2]],
+  );
+});
+
+test("the feed follows a new home and new wishes that are saved concurrently", async () => {
+  const inGroningen = await publishVacancy(client, { lat: 53.22, lng: 6.57 });
+  await publishVacancy(client);
+  let wishesRequest;
+
+  await server.db.runTransaction(async (transaction) => {
+    await transaction.execute("UPDATE users SET home_lat = 53.22, home_lng = 6.57 WHERE id = $1", [
+      locum.id,
+    ]);
+    wishesRequest = locum.api.put("/preferences", { maxDistanceKm: 30 });
+    await waitUntil(() =>
+      server.db.execute(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      ),
+    );
+  });
+  await wishesRequest;
+
+  assert.deepEqual(listIds(await fetchFeed(locum)), [inGroningen.id]);
 });

@@ -3,7 +3,8 @@ import { after, before, test } from "node:test";
 import { DEFAULT_FILTERS } from "@aflos/rules/search-filters";
 import fc from "fast-check";
 import { hashToken } from "../../../server/src/accounts/access-tokens.js";
-import { selectCallerAndFeed, selectSearchJsonLines } from "../../../server/src/search/queries.js";
+import { selectCallersAndFeeds } from "../../../server/src/search/feed-queries.js";
+import { selectSearchJsonLines } from "../../../server/src/search/queries.js";
 import { insertVacancies } from "../../../server/src/vacancies/queries.js";
 import { startTestServer } from "../../support/test-server.js";
 import { postingArbitrary, SEED } from "./generated-marketplace.js";
@@ -23,12 +24,11 @@ after(() => server.stop());
 
 async function assertReadsInIndexOrder(runQuery, indexName) {
   let planLines;
-  await runQuery({
-    async queryRow(statement, values) {
-      planLines = await server.db.queryRows(`EXPLAIN ${statement.text ?? statement}`, values);
-      return {};
-    },
-  });
+  async function explainStatement(statement, values) {
+    planLines = await server.db.queryRows(`EXPLAIN ${statement.text ?? statement}`, values);
+    return [];
+  }
+  await runQuery({ queryRow: explainStatement, queryRows: explainStatement });
   const plan = planLines.flatMap(Object.values).join("\n");
   assert.match(plan, new RegExp(`Index Only Scan using ${indexName}`));
   assert.doesNotMatch(plan, /Sort/);
@@ -36,7 +36,7 @@ async function assertReadsInIndexOrder(runQuery, indexName) {
 
 test("the feed reads its index in order, without sorting", () =>
   assertReadsInIndexOrder(
-    (db) => selectCallerAndFeed(db, { now, tokenHash: hashToken(locum.token), rowCount: 21 }),
+    (db) => selectCallersAndFeeds(db, [{ tokenHash: hashToken(locum.token), rowCount: 21 }], now),
     "open_vacancies_by_creation",
   ));
 
