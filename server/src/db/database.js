@@ -17,7 +17,11 @@ function toCamelCase(columnName) {
 
 function toRecords({ fields, rows }) {
   const keys = fields.map((field) => toCamelCase(field.name));
-  return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])));
+  return rows.map((row) => {
+    const record = {};
+    keys.forEach((key, index) => (record[key] = row[index]));
+    return record;
+  });
 }
 
 /**
