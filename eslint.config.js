@@ -15,15 +15,39 @@ const IMPORT_ZONES = [
   ...APP_LAYERS.slice(1).map((target, index) => ({ target, from: APP_LAYERS.slice(0, index + 1) })),
 ];
 
+const BROWSER_FILES = [
+  "mobile/adapters/browser*",
+  "mobile/**/*.web.{js,jsx}",
+  "server/src/pages/static/**",
+  "{bench,test/browser,test/screenshots}/**",
+];
+// Not globals.browser, because import/no-cycle serialises all globals once per import.
+const BROWSER_GLOBALS = {
+  document: false,
+  getComputedStyle: false,
+  KeyboardEvent: false,
+  localStorage: false,
+  location: false,
+  matchMedia: false,
+  requestAnimationFrame: false,
+  window: false,
+};
+
 function forbidImports(group, message) {
   return { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] };
 }
 
+// Expo declares every browser global, although a phone has few of them.
+function removeGlobals(config) {
+  if (!config.languageOptions) return config;
+  return { ...config, languageOptions: { ...config.languageOptions, globals: {} } };
+}
+
 export default defineConfig([
   globalIgnores(["**/dist", "**/output", "**/.expo", "mobile/android", "mobile/ios"]),
-  expoConfig,
+  expoConfig.map(removeGlobals),
   {
-    languageOptions: { ecmaVersion: "latest" },
+    languageOptions: { ecmaVersion: "latest", globals: globals["shared-node-browser"] },
     settings: {
       // Resolves "@/" and package exports; it checks no types.
       "import/resolver": { typescript: { project: "mobile/jsconfig.json" } },
@@ -47,6 +71,11 @@ export default defineConfig([
     // These rules concern variables that Metro inlines.
     rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
   },
+  {
+    files: ["mobile/**"],
+    languageOptions: { globals: { __DEV__: false, process: false, require: false } },
+  },
+  { files: BROWSER_FILES, languageOptions: { globals: BROWSER_GLOBALS } },
   { files: ["test/app/**"], languageOptions: { globals: globals.jest } },
   {
     files: ["rules/**"],

@@ -121,6 +121,20 @@ test("a list being read stays in place while vacancies come and go", async ({
   await expect(getCardByRate(page, 200)).toBeInViewport({ ratio: 1 });
 });
 
+test("a focused card keeps the focus when the wishes arrive later", async ({ server, openApp }) => {
+  await publishVacancy(await server.createClient());
+  const page = await openApp(null, "sign-in");
+  const releaseWishes = await holdRequests(page, (url) => url.pathname === "/preferences");
+  await submitSignIn(page, await server.createLocum());
+  await expect(getCards(page)).toBeVisible();
+  await getCards(page).focus();
+
+  releaseWishes();
+
+  await expect(page.getByRole("button", { name: /200\skm/ })).toBeVisible();
+  await expect(getCards(page)).toBeFocused();
+});
+
 test("a failed load offers Retry instead of the empty state", async ({ server, openApp }) => {
   await publishVacancy(await server.createClient());
   const page = await openApp(await server.createLocum(), "search");

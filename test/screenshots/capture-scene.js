@@ -61,11 +61,12 @@ async function captureViews(page, views) {
  * states "loading", "failed" and "offline". `interact({ page, t, state, ...setUpResult })` runs
  * once the screen has loaded.
  */
-export async function captureScene({ browser, scene, state, variant }) {
+export async function captureScene({ browser, templateDatabase }, { scene, state, variant }) {
   const { language, views } = variant;
   const [{ viewport, colorScheme }] = views;
   const t = getTranslate(language);
-  const server = applyVariantToUsers(await startWebServer(scene.appEntry ?? "production"), variant);
+  const webServer = await startWebServer(scene.appEntry ?? "production", templateDatabase);
+  const server = applyVariantToUsers(webServer, variant);
   const errors = [];
   let page;
   try {

@@ -5,6 +5,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { chromium } from "@playwright/test";
 import { getLaunchOptions } from "../browser/support/chromium.js";
+import { createTemplateDatabase } from "../support/template-database.js";
 import { captureScene } from "./capture-scene.js";
 import { writeContactSheets } from "./contact-sheets.js";
 import { VARIANTS } from "./variants.js";
@@ -39,14 +40,14 @@ function listCaptures(scenes) {
     .filter(({ variant }) => variant.views.length > 0);
 }
 
-async function captureArea(browser, area) {
+async function captureArea(resources, area) {
   const { scenes } = await import(`./scenes/${area}.js`);
   const areaDirectory = path.join(OUTPUT_DIRECTORY, area);
   await mkdir(areaDirectory, { recursive: true });
   const shots = [];
   for (const { scene, state, variant } of listCaptures(scenes)) {
     try {
-      for (const { view, image } of await captureScene({ browser, scene, state, variant })) {
+      for (const { view, image } of await captureScene(resources, { scene, state, variant })) {
         const name = `${scene.name}-${state}-${view.name}`;
         await writeFile(path.join(areaDirectory, `${name}.png`), image);
         shots.push({ name, image, width: view.viewport.width });
@@ -58,13 +59,14 @@ async function captureArea(browser, area) {
       process.exitCode = 1;
     }
   }
-  for (const sheetPath of await writeContactSheets(browser, shots, areaDirectory))
+  for (const sheetPath of await writeContactSheets(resources.browser, shots, areaDirectory))
     console.log(sheetPath);
 }
 
 const sceneFiles = await readdir(path.join(import.meta.dirname, "scenes"));
 const areas = sceneFiles.map((file) => path.parse(file).name);
 const browser = await chromium.launch(getLaunchOptions());
+const templateDatabase = await createTemplateDatabase();
 for (const area of areas.filter((name) => isSelected("area", name)))
-  await captureArea(browser, area);
-await browser.close();
+  await captureArea({ browser, templateDatabase }, area);
+await Promise.all([browser.close(), templateDatabase.drop()]);

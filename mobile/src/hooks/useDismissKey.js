@@ -1,3 +1,4 @@
+/* global document -- read on the web only */
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { BackHandler, Platform } from "react-native";

@@ -16,10 +16,14 @@ function useWishes() {
   return { wishes: preferences && pickWishes(preferences), refetchWishes: refetch };
 }
 
-/** Returns a React key that changes with the wishes or the home coordinates. */
+/** Returns a React key that changes with the wishes or the home, but not when they first load. */
 export function useFeedIdentity() {
   const { homeLat, homeLng } = useAccount();
-  return JSON.stringify([useWishes().wishes, homeLat, homeLng]);
+  const { wishes } = useWishes();
+  const identity = wishes && JSON.stringify([wishes, homeLat, homeLng]);
+  const [initialIdentity, setInitialIdentity] = useState(identity);
+  if (identity && !initialIdentity) setInitialIdentity(identity);
+  return identity === initialIdentity ? "initial" : identity;
 }
 
 function useTabPress(listener) {

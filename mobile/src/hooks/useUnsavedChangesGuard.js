@@ -1,3 +1,4 @@
+/* global window -- read on the web only */
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,3 +1,4 @@
+/* global window -- read on the web only */
 import { getStateFromPath } from "@react-navigation/native";
 import { Platform } from "react-native";
 import { AUTH_ROUTES, STACK_ROUTES, TAB_ROUTES } from "./routes";

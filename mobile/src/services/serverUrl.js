@@ -1,3 +1,4 @@
+/* global window -- read on the web only */
 import { Platform } from "react-native";
 
 function getServerUrl() {

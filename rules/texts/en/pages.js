@@ -106,6 +106,10 @@ export default {
       title: "Download or delete your data",
       text: "In the app, open Profile, then Password and privacy. Deleting your account removes your profile, wishes and devices at once. Your messages, responses and closed postings stay for the other side, from “Deleted user”.",
     },
+    contact: {
+      title: "Questions about your data",
+      text: "Write to the people who run Aflos: {{address}}.",
+    },
   },
   validation: {
     codeFormat: "Enter the {{length}} digits from the e-mail.",

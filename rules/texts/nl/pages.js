@@ -109,6 +109,10 @@ export default {
       title: "Je gegevens downloaden of verwijderen",
       text: "Open in de app Profiel en dan Wachtwoord en privacy. Verwijder je je account, dan zijn je profiel, wensen en apparaten meteen weg. Je berichten, reacties en gesloten vacatures blijven voor de ander staan, van ‘Verwijderde gebruiker’.",
     },
+    contact: {
+      title: "Vragen over je gegevens",
+      text: "Mail de beheerders van Aflos: {{address}}.",
+    },
   },
   validation: {
     codeFormat: "Vul de {{length}} cijfers uit de e-mail in.",

@@ -61,7 +61,9 @@ export function createPageRouter(context) {
   const router = express.Router();
   router.use("/static", createStaticRouter());
   router.get("/", (request, response) => sendPage(request, response, "landing"));
-  router.get("/privacy", (request, response) => sendPage(request, response, "privacy"));
+  router.get("/privacy", (request, response) =>
+    sendPage(request, response, "privacy", { operatorEmail: context.settings.operatorEmail }),
+  );
   mountVerificationPages(router, context, SIGN_UP_FLOW);
   mountVerificationPages(router, context, PASSWORD_RESET_FLOW);
   router.use(handleUnknownPage, createPageErrorHandler(context));

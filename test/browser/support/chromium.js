@@ -13,6 +13,7 @@ const DISABLED_FEATURES = [
   "PreloadTopChromeWebUI",
   "WebUIOmniboxAimPopup",
   "WebUIOmniboxPopup",
+  "SpareRendererForSitePerProcess",
   // The flag replaces Playwright's own, so these repeat what it disables.
   "AimEnabled",
   "AvoidCorsURLLoaderRestartOnRedirect",

@@ -1,5 +1,4 @@
 import { test as baseTest, expect } from "@playwright/test";
-import { createTemporaryDatabase } from "../../../dev/databases.js";
 import { createTemplateDatabase } from "../../support/template-database.js";
 import { collectErrors, expectAccessible } from "./page-checks.js";
 import { startWebServer } from "./web-server.js";
@@ -24,8 +23,7 @@ export const test = baseTest.extend({
 
   /** A test server with an empty database. */
   server: async ({ appEntry, templateDatabase }, provide) => {
-    const database = await createTemporaryDatabase({ template: templateDatabase.name });
-    const server = await startWebServer(appEntry, database);
+    const server = await startWebServer(appEntry, templateDatabase);
     await provide(server);
     await server.stop();
   },

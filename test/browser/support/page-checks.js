@@ -1,9 +1,10 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
 
 // Chromium itself logs every refused or unreachable request, including those that the app handles.
 const NETWORK_LOG = /^(Failed to load resource|WebSocket (connection to|is already in CLOSING))/;
 const BLOCKING_IMPACTS = ["serious", "critical"];
+const AXE_SOURCE = readFileSync(new URL(import.meta.resolve("axe-core/axe.min.js")), "utf8");
 
 /** Appends uncaught errors and console errors, which include missing translations, to `errors`. */
 export function collectErrors(context, errors) {
@@ -15,10 +16,11 @@ export function collectErrors(context, errors) {
 }
 
 async function listAxeFindings(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ["violations"] })
-    .setLegacyMode()
-    .analyze();
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(AXE_SOURCE);
+  const violations = await page.evaluate(async () => {
+    const results = await window.axe.run({ resultTypes: ["violations"] });
+    return results.violations;
+  });
   return violations
     .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));

@@ -8,14 +8,18 @@ const CONTEXT_DEFAULTS = {
   reducedMotion: "reduce",
 };
 
-export async function createSignedInState(server, user) {
+function seedStorageOnce({ token, state }) {
+  if (location.origin === "null" || localStorage.getItem("test.seededToken") === token) return;
+  localStorage.setItem("test.seededToken", token);
+  localStorage.setItem("aflos.token", token);
+  localStorage.setItem("aflos.session", JSON.stringify({ state, version: 0 }));
+}
+
+/** An init script, because Playwright's storageState costs an extra page per context. */
+export async function seedSession(pageOrContext, user) {
   const account = await user.api.get("/account");
   const state = { user: account, activeRole: account.roles[0], language: account.language };
-  const localStorage = [
-    { name: "aflos.token", value: user.token },
-    { name: "aflos.session", value: JSON.stringify({ state, version: 0 }) },
-  ];
-  return { cookies: [], origins: [{ origin: server.url, localStorage }] };
+  await pageOrContext.addInitScript(seedStorageOnce, { token: user.token, state });
 }
 
 // Playwright's fake Date ignores new.target, which would turn a UTCDateMini into a plain Date.
@@ -31,9 +35,9 @@ export async function createWindow({ browser, server, user, contextOptions }) {
   const context = await browser.newContext({
     ...CONTEXT_DEFAULTS,
     baseURL: `${server.url}/app/`,
-    storageState: user ? await createSignedInState(server, user) : undefined,
     ...contextOptions,
   });
+  if (user) await seedSession(context, user);
   await context.clock.install({ time: server.clock.now() });
   await context.addInitScript(allowDateSubclasses);
   const page = await context.newPage();

@@ -10,6 +10,55 @@ SET xmloption = content;
 SET client_min_messages = warning;
 SET row_security = off;
 CREATE EXTENSION IF NOT EXISTS btree_gist WITH SCHEMA public;
+CREATE FUNCTION public.get_dutch_day_start(day date) RETURNS timestamp with time zone
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN ((day)::timestamp without time zone AT TIME ZONE 'Europe/Amsterdam'::text);
+CREATE FUNCTION public.get_earth_radius_km() RETURNS double precision
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN 6371;
+CREATE FUNCTION public.get_type_bit(type text) RETURNS integer
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN (1 << array_position('{evening,night,weekend_day,weekend_night,other}'::text[], type));
+CREATE FUNCTION public.get_type_mask(types text[]) RETURNS integer
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN (SELECT COALESCE(bit_or(public.get_type_bit(type.type)), '-1'::integer) AS "coalesce" FROM unnest(get_type_mask.types) type(type));
+CREATE FUNCTION public.get_unit_x(lat double precision, lng double precision) RETURNS double precision
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN (cos(radians(lat)) * cos(radians(lng)));
+CREATE FUNCTION public.get_unit_y(lat double precision, lng double precision) RETURNS double precision
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN (cos(radians(lat)) * sin(radians(lng)));
+CREATE FUNCTION public.get_unit_z(lat double precision) RETURNS double precision
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN sin(radians(lat));
+SET default_tablespace = '';
+SET default_table_access_method = heap;
+CREATE TABLE public.match_criteria (
+    user_id bigint NOT NULL,
+    home_x double precision,
+    home_y double precision,
+    home_z double precision,
+    min_cosine double precision NOT NULL,
+    min_start_at timestamp with time zone NOT NULL,
+    min_rate_cents integer NOT NULL,
+    type_mask integer NOT NULL,
+    min_positions integer NOT NULL,
+    is_active_locum boolean NOT NULL
+);
+CREATE FUNCTION public.build_match_criteria(user_id bigint, home_lat double precision, home_lng double precision, types text[], max_distance_km integer, date_from date, min_positions integer, min_rate numeric, is_active_locum boolean) RETURNS SETOF public.match_criteria
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    BEGIN ATOMIC
+ SELECT user_id AS user_id,
+     public.get_unit_x(home_lat, home_lng) AS get_unit_x,
+     public.get_unit_y(home_lat, home_lng) AS get_unit_y,
+     public.get_unit_z(home_lat) AS get_unit_z,
+     COALESCE(cos(((((max_distance_km)::numeric + 0.5))::double precision / public.get_earth_radius_km())), '-Infinity'::double precision) AS "coalesce",
+     COALESCE(public.get_dutch_day_start(date_from), '-infinity'::timestamp with time zone) AS "coalesce",
+     ((min_rate * (100)::numeric))::integer AS int4,
+     public.get_type_mask(types) AS get_type_mask,
+     min_positions AS min_positions,
+     is_active_locum AS is_active_locum;
+END;
 CREATE FUNCTION public.derive_booked_period() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -20,6 +69,20 @@ BEGIN
     FROM vacancies WHERE id = NEW.vacancy_id FOR NO KEY UPDATE;
   END IF;
   RETURN NEW;
+END $$;
+CREATE FUNCTION public.derive_match_criteria() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+BEGIN
+  DELETE FROM match_criteria WHERE user_id = NEW.user_id;
+  INSERT INTO match_criteria
+  SELECT criteria.*
+  FROM users, build_match_criteria(
+    id, home_lat, home_lng, NEW.types, NEW.max_distance_km, NEW.date_from, NEW.min_positions,
+    NEW.min_rate, 'locum' = ANY (roles) AND suspended_at IS NULL
+  ) AS criteria
+  WHERE id = NEW.user_id;
+  RETURN NULL;
 END $$;
 CREATE FUNCTION public.derive_positions_filled() RETURNS trigger
     LANGUAGE plpgsql
@@ -43,6 +106,14 @@ BEGIN
   END IF;
   RETURN NULL;
 END $$;
+CREATE FUNCTION public.refresh_match_criteria() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+BEGIN
+  -- Fires derive_match_criteria. The row lock orders this with a concurrent change of the wishes.
+  UPDATE preferences SET types = types WHERE user_id = NEW.id;
+  RETURN NULL;
+END $$;
 CREATE FUNCTION public.reject_booked_time_change() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -51,8 +122,6 @@ BEGIN
     CONSTRAINT = 'booked_time_is_fixed',
     MESSAGE = format('Vacancy %s has a booking, so start_at and end_at cannot change', OLD.id);
 END $$;
-SET default_tablespace = '';
-SET default_table_access_method = heap;
 CREATE TABLE public.access_tokens (
     token_hash bytea NOT NULL,
     user_id bigint NOT NULL,
@@ -65,6 +134,7 @@ CREATE TABLE public.account_rate_limits (
 );
 CREATE TABLE public.alert_counts (
     vacancy_id bigint NOT NULL,
+    segment integer NOT NULL,
     locum_count integer NOT NULL
 );
 CREATE TABLE public.alert_log (
@@ -87,7 +157,8 @@ ALTER TABLE public.alert_log ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
 );
 CREATE TABLE public.alert_runs (
     id bigint NOT NULL,
-    vacancy_ids bigint[] NOT NULL
+    vacancy_ids bigint[] NOT NULL,
+    segment integer NOT NULL
 );
 ALTER TABLE public.alert_runs ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
     SEQUENCE NAME public.alert_runs_id_seq
@@ -413,6 +484,12 @@ CREATE TABLE public.vacancies (
     created_at timestamp(3) with time zone NOT NULL,
     updated_at timestamp(3) with time zone NOT NULL,
     removed_at timestamp(3) with time zone,
+    x double precision GENERATED ALWAYS AS (public.get_unit_x(lat, lng)) STORED NOT NULL,
+    y double precision GENERATED ALWAYS AS (public.get_unit_y(lat, lng)) STORED NOT NULL,
+    z double precision GENERATED ALWAYS AS (public.get_unit_z(lat)) STORED NOT NULL,
+    rate_cents integer GENERATED ALWAYS AS ((rate_per_hour * (100)::numeric)) STORED NOT NULL,
+    type_bit integer GENERATED ALWAYS AS (public.get_type_bit(type)) STORED,
+    positions_left integer GENERATED ALWAYS AS ((positions - positions_filled)) STORED NOT NULL,
     CONSTRAINT duration_is_valid CHECK (((end_at > start_at) AND ((end_at - start_at) <= '72:00:00'::interval))),
     CONSTRAINT filled_has_no_position CHECK (((status <> 'filled'::text) OR (positions_filled = positions))),
     CONSTRAINT not_overfilled CHECK (((positions_filled >= 0) AND (positions_filled <= positions))),
@@ -439,7 +516,7 @@ ALTER TABLE ONLY public.migrations ALTER COLUMN id SET DEFAULT nextval('public.m
 INSERT INTO public.access_tokens VALUES ('\xd919708358c2d228e562b97174d0ef54dffab2ec2764d748e715b4a0760a05c1', 1, '2027-03-09 11:00:02.183+00');
 INSERT INTO public.access_tokens VALUES ('\x294f70a30e9cb7f1796056e32522e660def542f6f541a4b7d40bf70b73449bf3', 2, '2027-03-09 11:00:02.197+00');
 INSERT INTO public.access_tokens VALUES ('\xbb37c2ed3dc8588b9e95250978421bbe6c5e79538dd65e40bd427866cab57e6f', 3, '2027-03-09 11:00:02.208+00');
-INSERT INTO public.alert_counts VALUES (4, 1);
+INSERT INTO public.alert_counts VALUES (4, 0, 1);
 INSERT INTO public.alert_log OVERRIDING SYSTEM VALUE VALUES (2, 4, 2, 'push', 'sent', '2027-01-08 11:00:03.486+00');
 INSERT INTO public.alert_log OVERRIDING SYSTEM VALUE VALUES (1, 4, 2, 'email', 'sent', '2027-01-08 11:00:09.026+00');
 INSERT INTO public.blocks VALUES (3, 1, '2027-01-08 11:00:03.396+00');
@@ -451,6 +528,9 @@ INSERT INTO public.conversation_members VALUES (1, 1, '2027-01-08 11:00:03.306+0
 INSERT INTO public.conversations OVERRIDING SYSTEM VALUE VALUES (2, 3, 2, 1, 2);
 INSERT INTO public.conversations OVERRIDING SYSTEM VALUE VALUES (1, 1, 2, 1, 3);
 INSERT INTO public.device_tokens VALUES ('device-token', 'ios', 2, '\x294f70a30e9cb7f1796056e32522e660def542f6f541a4b7d40bf70b73449bf3', '2027-01-08 11:00:03.28+00');
+INSERT INTO public.match_criteria VALUES (1, 0.6119713240298329, 0.05483233043563847, 0.7889768780542116, 0.9995048375492327, '-infinity', 0, -1, 1, false);
+INSERT INTO public.match_criteria VALUES (3, 0.6119712946852217, 0.0548323493396981, 0.7889768995016159, 0.9995048375492327, '-infinity', 0, -1, 1, true);
+INSERT INTO public.match_criteria VALUES (2, 0.6119713093575274, 0.05483233988766853, 0.7889768887779138, 0.9995048375492327, '-infinity', 10746, 4, 1, true);
 INSERT INTO public.message_notices VALUES (1, 1, NULL);
 INSERT INTO public.message_rate_windows VALUES (2, '2027-01-08 11:01:03.306+00', 1);
 INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES (1, 1, 2, '2027-01-08 11:00:02.764+00', NULL, 1, 'responded', '', NULL);
@@ -475,10 +555,10 @@ INSERT INTO public.responses OVERRIDING SYSTEM VALUE VALUES (2, 3, 2, NULL, 'acc
 INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES (1, 'ca932d10-9d21-453f-8305-ed2e9c080e04', 'client-135d399f0f@example.test', '$argon2id$v=19$m=19456,t=2,p=1$znzI6FEcBecPLUA5FvrzyA$F8iP+MMOLJffPOSZr2j/tn2vDJosU131N7mERhcot2s', 'Marit Kuiper', '{client}', 'en', 'Privélaan 0001, Utrecht', 52.0900017, 5.1200017, NULL, 'Huisartsenpost De Linde', NULL, '2027-01-08 11:00:02.176+00', NULL, NULL);
 INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES (2, '4237febd-194c-4070-9cc6-84efd6ad786c', 'locum-e1472e23e2@example.test', '$argon2id$v=19$m=19456,t=2,p=1$znzI6FEcBecPLUA5FvrzyA$F8iP+MMOLJffPOSZr2j/tn2vDJosU131N7mERhcot2s', 'Sanne Visser', '{locum}', 'en', 'Privélaan 0002, Utrecht', 52.0900027, 5.1200027, NULL, NULL, NULL, '2027-01-08 11:00:02.189+00', NULL, NULL);
 INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES (3, '04468540-90f8-4498-bf60-faf1388d4ffa', 'locum-client-1f7a30e62f@example.test', '$argon2id$v=19$m=19456,t=2,p=1$znzI6FEcBecPLUA5FvrzyA$F8iP+MMOLJffPOSZr2j/tn2vDJosU131N7mERhcot2s', 'Marit Kuiper', '{locum,client}', 'en', 'Privélaan 0003, Utrecht', 52.0900037, 5.1200037, NULL, 'Huisartsenpost De Linde', NULL, '2027-01-08 11:00:02.205+00', NULL, NULL);
-INSERT INTO public.vacancies OVERRIDING SYSTEM VALUE VALUES (1, 1, 'night', 'Maatweg 3, Amersfoort', 52.155, 5.3875, '2027-01-12 22:00:00+00', '2027-01-13 07:00:00+00', 135.00, 1, 0, 'Consultations and home visits with a driver.', 'open', 1, 1, '2027-01-08 11:00:02.348+00', '2027-01-08 11:00:02.348+00', NULL);
-INSERT INTO public.vacancies OVERRIDING SYSTEM VALUE VALUES (2, 1, 'night', 'Maatweg 3, Amersfoort', 52.155, 5.3875, '2027-01-12 22:00:00+00', '2027-01-13 07:00:00+00', 135.00, 1, 0, 'Consultations and home visits with a driver.', 'open', 1, 1, '2027-01-08 11:00:02.59+00', '2027-01-08 11:00:02.59+00', NULL);
-INSERT INTO public.vacancies OVERRIDING SYSTEM VALUE VALUES (3, 1, 'night', 'Maatweg 3, Amersfoort', 52.155, 5.3875, '2027-01-20 22:00:00+00', '2027-01-21 07:00:00+00', 135.00, 1, 1, 'Consultations and home visits with a driver.', 'filled', 1, 1, '2027-01-08 11:00:02.859+00', '2027-01-08 11:00:02.859+00', NULL);
-INSERT INTO public.vacancies OVERRIDING SYSTEM VALUE VALUES (4, 1, 'night', 'Maatweg 3, Amersfoort', 52.155, 5.3875, '2027-01-12 22:00:00+00', '2027-01-13 07:00:00+00', 140.53, 1, 0, 'Consultations and home visits with a driver.', 'open', 1, 1, '2027-01-08 11:00:03.335+00', '2027-01-08 11:00:03.335+00', NULL);
+INSERT INTO public.vacancies OVERRIDING SYSTEM VALUE VALUES (1, 1, 'night', 'Maatweg 3, Amersfoort', 52.155, 5.3875, '2027-01-12 22:00:00+00', '2027-01-13 07:00:00+00', 135.00, 1, 0, 'Consultations and home visits with a driver.', 'open', 1, 1, '2027-01-08 11:00:02.348+00', '2027-01-08 11:00:02.348+00', NULL, DEFAULT, DEFAULT, DEFAULT, DEFAULT, DEFAULT, DEFAULT);
+INSERT INTO public.vacancies OVERRIDING SYSTEM VALUE VALUES (2, 1, 'night', 'Maatweg 3, Amersfoort', 52.155, 5.3875, '2027-01-12 22:00:00+00', '2027-01-13 07:00:00+00', 135.00, 1, 0, 'Consultations and home visits with a driver.', 'open', 1, 1, '2027-01-08 11:00:02.59+00', '2027-01-08 11:00:02.59+00', NULL, DEFAULT, DEFAULT, DEFAULT, DEFAULT, DEFAULT, DEFAULT);
+INSERT INTO public.vacancies OVERRIDING SYSTEM VALUE VALUES (3, 1, 'night', 'Maatweg 3, Amersfoort', 52.155, 5.3875, '2027-01-20 22:00:00+00', '2027-01-21 07:00:00+00', 135.00, 1, 1, 'Consultations and home visits with a driver.', 'filled', 1, 1, '2027-01-08 11:00:02.859+00', '2027-01-08 11:00:02.859+00', NULL, DEFAULT, DEFAULT, DEFAULT, DEFAULT, DEFAULT, DEFAULT);
+INSERT INTO public.vacancies OVERRIDING SYSTEM VALUE VALUES (4, 1, 'night', 'Maatweg 3, Amersfoort', 52.155, 5.3875, '2027-01-12 22:00:00+00', '2027-01-13 07:00:00+00', 140.53, 1, 0, 'Consultations and home visits with a driver.', 'open', 1, 1, '2027-01-08 11:00:03.335+00', '2027-01-08 11:00:03.335+00', NULL, DEFAULT, DEFAULT, DEFAULT, DEFAULT, DEFAULT, DEFAULT);
 SELECT pg_catalog.setval('public.alert_log_id_seq', 2, true);
 SELECT pg_catalog.setval('public.alert_runs_id_seq', 4, true);
 SELECT pg_catalog.setval('public.conversations_id_seq', 3, true);
@@ -496,7 +576,7 @@ ALTER TABLE ONLY public.access_tokens
 ALTER TABLE ONLY public.account_rate_limits
     ADD CONSTRAINT account_rate_limits_pkey PRIMARY KEY (key);
 ALTER TABLE ONLY public.alert_counts
-    ADD CONSTRAINT alert_counts_pkey PRIMARY KEY (vacancy_id);
+    ADD CONSTRAINT alert_counts_pkey PRIMARY KEY (vacancy_id, segment);
 ALTER TABLE ONLY public.alert_log
     ADD CONSTRAINT alert_log_pkey PRIMARY KEY (vacancy_id, user_id, channel);
 ALTER TABLE ONLY public.alert_runs
@@ -521,6 +601,8 @@ ALTER TABLE ONLY public.email_verifications
     ADD CONSTRAINT email_verifications_pkey PRIMARY KEY (token_hash);
 ALTER TABLE ONLY public.idempotency_keys
     ADD CONSTRAINT idempotency_keys_pkey PRIMARY KEY (user_id, key);
+ALTER TABLE ONLY public.match_criteria
+    ADD CONSTRAINT match_criteria_pkey PRIMARY KEY (user_id);
 ALTER TABLE ONLY public.message_notices
     ADD CONSTRAINT message_notices_pkey PRIMARY KEY (conversation_id, user_id);
 ALTER TABLE ONLY public.message_rate_windows
@@ -570,10 +652,10 @@ CREATE INDEX message_notices_by_due_time ON public.message_notices USING btree (
 CREATE INDEX number_ranges_by_postcode ON public.number_ranges USING btree (postcode);
 CREATE INDEX number_ranges_by_street ON public.number_ranges USING btree (street_id);
 CREATE UNIQUE INDEX one_message_per_key ON public.messages USING btree (sender_id, idempotency_key) WHERE (idempotency_key IS NOT NULL);
-CREATE INDEX open_vacancies_by_creation ON public.vacancies USING btree (created_at DESC, id DESC, lat, lng, start_at, end_at, client_id, positions, positions_filled, rate_per_hour, type) WHERE (status = 'open'::text);
+CREATE INDEX open_vacancies_by_creation ON public.vacancies USING btree (created_at DESC, id DESC, y, x, z, start_at, end_at, client_id, rate_cents, positions_left, type_bit) WHERE (status = 'open'::text);
 CREATE INDEX open_vacancies_by_end ON public.vacancies USING btree (end_at) WHERE (status = 'open'::text);
-CREATE INDEX open_vacancies_by_rate ON public.vacancies USING btree (((- rate_per_hour)), start_at, id, lat, lng, end_at, client_id, positions, positions_filled, rate_per_hour, type) WHERE (status = 'open'::text);
-CREATE INDEX open_vacancies_by_start ON public.vacancies USING btree (start_at, id, lat, lng, end_at, client_id, positions, positions_filled, rate_per_hour, type) WHERE (status = 'open'::text);
+CREATE INDEX open_vacancies_by_rate ON public.vacancies USING btree (((- rate_cents)), start_at, id, y, x, z, end_at, client_id, rate_cents, positions_left, type_bit) WHERE (status = 'open'::text);
+CREATE INDEX open_vacancies_by_start ON public.vacancies USING btree (start_at, id, y, x, z, end_at, client_id, rate_cents, positions_left, type_bit) WHERE (status = 'open'::text);
 CREATE INDEX pending_deliveries ON public.deliveries USING btree (channel, is_alert, due_at, id) WHERE (leased_until IS NULL);
 CREATE INDEX reports_by_mail_due_time ON public.reports USING btree (mail_due_at) WHERE (mail_due_at IS NOT NULL);
 CREATE INDEX reports_by_reporter ON public.reports USING btree (reporter_id, created_at);
@@ -587,8 +669,10 @@ CREATE INDEX vacancies_by_client_and_creation ON public.vacancies USING btree (c
 CREATE INDEX vacancies_by_client_and_end ON public.vacancies USING btree (client_id, end_at);
 CREATE TRIGGER booked_time_is_fixed BEFORE UPDATE OF start_at, end_at ON public.vacancies FOR EACH ROW WHEN (((old.positions_filled > 0) AND ((old.start_at <> new.start_at) OR (old.end_at <> new.end_at)))) EXECUTE FUNCTION public.reject_booked_time_change();
 CREATE TRIGGER derive_booked_period BEFORE INSERT OR UPDATE ON public.responses FOR EACH ROW EXECUTE FUNCTION public.derive_booked_period();
+CREATE TRIGGER derive_match_criteria AFTER INSERT OR UPDATE OF types, max_distance_km, date_from, min_positions, min_rate ON public.preferences FOR EACH ROW EXECUTE FUNCTION public.derive_match_criteria();
 CREATE TRIGGER derive_positions_filled BEFORE INSERT OR UPDATE OF positions, positions_filled, status ON public.vacancies FOR EACH ROW EXECUTE FUNCTION public.derive_positions_filled();
 CREATE TRIGGER recount_bookings AFTER INSERT OR DELETE OR UPDATE OF status, vacancy_id ON public.responses FOR EACH ROW EXECUTE FUNCTION public.recount_bookings();
+CREATE TRIGGER refresh_match_criteria AFTER UPDATE OF home_lat, home_lng, roles, suspended_at ON public.users FOR EACH ROW EXECUTE FUNCTION public.refresh_match_criteria();
 ALTER TABLE ONLY public.access_tokens
     ADD CONSTRAINT access_tokens_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.blocks
@@ -615,6 +699,8 @@ ALTER TABLE ONLY public.device_tokens
     ADD CONSTRAINT device_tokens_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.idempotency_keys
     ADD CONSTRAINT idempotency_keys_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
+ALTER TABLE ONLY public.match_criteria
+    ADD CONSTRAINT match_criteria_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.preferences(user_id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.messages
     ADD CONSTRAINT messages_conversation_id_fkey FOREIGN KEY (conversation_id) REFERENCES public.conversations(id);
 ALTER TABLE ONLY public.preferences
