@@ -12,6 +12,10 @@ const UNTRANSPILED_PACKAGES = [
   "nativewind",
   "standard-navigation",
 ];
+const PRECOMPILED_PATHS = [
+  "/react-native/Libraries/Renderer/implementations/",
+  "/expo/virtual/streams",
+];
 
 // Far from Dutch time, so that any use of the device's zone shows.
 process.env.TZ = "America/Los_Angeles";
@@ -27,7 +31,10 @@ function createProject(platform) {
     rootDir: ROOT_DIRECTORY,
     roots: ["<rootDir>/test/app"],
     transform: { "\\.m?[jt]sx?$": ["babel-jest", babelOptions] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+      ...PRECOMPILED_PATHS,
+    ],
     moduleNameMapper: {
       "\\.css$": "<rootDir>/test/app/support/empty-module.js",
       "^@/(.*)$": "<rootDir>/mobile/src/$1",

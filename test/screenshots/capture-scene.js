@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { getTranslate } from "../../server/src/texts.js";
 import { goOffline, isAppFile } from "../browser/support/network.js";
-import { collectErrors } from "../browser/support/page-checks.js";
+import { collectErrors, expectAccessible } from "../browser/support/page-checks.js";
 import { startWebServer } from "../browser/support/web-server.js";
 import { closeWindow, createWindow } from "../browser/support/windows.js";
 import { LONG_NAMES } from "./variants.js";
@@ -89,6 +89,7 @@ export async function captureScene({ browser, templateDatabase }, { scene, state
     }
     const screenshots = await captureViews(page, views);
     if (!scene.hasConsoleErrors) expect(errors, "console errors").toEqual([]);
+    await expectAccessible(page);
     return screenshots;
   } finally {
     if (page) await closeWindow(page);

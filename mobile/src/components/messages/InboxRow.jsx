@@ -53,13 +53,14 @@ export function InboxRow({ conversation }) {
   const time = formatRowTime(conversation.lastMessageAt, formats, t);
   const shiftTitle = vacancy.removed ? t("vacancyStatus.removed") : t(`shiftTitle.${vacancy.type}`);
   const shift = `${shiftTitle} · ${formats.formatDay(vacancy.startAt)}`;
+  // In the order shown, so that voice control finds the row by its visible text.
   const spokenParts = [
     name,
-    isUnread && t("inbox.unread", { count: unreadCount }),
-    shift,
     time,
+    shift,
     preview.label,
     preview.text,
+    isUnread && t("inbox.unread", { count: unreadCount }),
   ];
 
   return (

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { useFormats } from "@/hooks/useFormats";
 import { useNow } from "@/hooks/useNow";
 import { usePostingActions } from "@/hooks/usePostingActions";
+import { joinUnbroken } from "@/utils/joinUnbroken";
 import { PostingStatusPill } from "./PostingStatusPill";
 
 // On a narrower screen, the four actions fit one row only without their icons.
@@ -82,7 +83,7 @@ export function PostingHeader({ vacancy }) {
           {formatShiftPeriod(vacancy)}
         </Text>
         <Text variant="secondary" color="onHeaderMuted" numberOfLines={2}>
-          {details.join(" · ")}
+          {joinUnbroken(details, " · ")}
         </Text>
       </View>
       {!vacancy.removed && <PostingActions vacancy={vacancy} />}
