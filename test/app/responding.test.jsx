@@ -46,7 +46,7 @@ test("Share opens the share sheet with the vacancy's link", async () => {
 
   const [{ message }] = share.mock.lastCall;
   expect(message).toMatch(
-    /^Night shift · Amersfoort · Tue 12 Jan, 23:00.*\n.*\/app\/vacancies\/10$/,
+    /^Night shift · Amersfoort · Tue\s12\sJan,\s23:00.*\n.*\/app\/vacancies\/10$/,
   );
 });
 

@@ -117,7 +117,7 @@ test("Repeat publishes the picked dates at the same Dutch clock time", async ({
   const page = await openApp(client, `postings/${vacancy.id}`, { timezoneId: "Europe/London" });
 
   await getButton(page, "Repeat").click();
-  await getButton(page, "Every Saturday of this month").click();
+  await getButton(page, "Sat: every Saturday of this month").click();
   await getButton(page, "Next month").click();
   await page.getByRole("checkbox", { name: "Sat 3 Apr" }).click();
   await getButton(page, "Publish 4 shifts").click();

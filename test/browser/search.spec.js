@@ -83,6 +83,19 @@ test("counts follow the sliders, and a chip's count ignores the type selection",
   await expect(page.getByRole("checkbox", { name: "Evening 0" })).toBeVisible();
 });
 
+test("a chip keeps its width when its count drops", async ({ server, openApp }) => {
+  await insertNumberedVacancies(server, await server.createClient(), 11);
+  const page = await openApp(await server.createLocum(), "search");
+  const chip = page.getByRole("checkbox", { name: /^Night/ });
+  await expect(chip).toContainText("11");
+  const { width } = await chip.boundingBox();
+
+  await page.getByRole("slider", { name: "Maximum distance" }).press("Home");
+
+  await expect(chip).toContainText("0");
+  expect((await chip.boundingBox()).width).toBeCloseTo(width, 0);
+});
+
 test("a typed value that is out of range blocks the search until Reset", async ({
   server,
   openApp,

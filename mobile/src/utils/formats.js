@@ -2,6 +2,7 @@ import * as formats from "@aflos/rules/formats";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@aflos/rules/limits";
 import { getTotalPay } from "@aflos/rules/money";
 import { countCalendarDays, getDurationHours, toDutchDate } from "@aflos/rules/time";
+import { joinUnbroken } from "./joinUnbroken";
 
 const MAX_DAYS_AGO = 6;
 
@@ -23,6 +24,8 @@ function formatRelativeTime(instant, { t, language, now }) {
 
 export function createFormats({ t, language, now }) {
   const bind = (format) => (value) => format(value, language, now);
+  const bindPeriod = (format) => (shift) =>
+    joinUnbroken(format(shift, language, now).split(" – "), " – ");
   const formatEuros = bind(formats.formatEuros);
   const formatCalendarDate = bind(formats.formatCalendarDate);
   const formatFromNow = (timestamp) => formatRelativeTime(timestamp, { t, language, now });
@@ -37,8 +40,8 @@ export function createFormats({ t, language, now }) {
     formatWeekday: bind(formats.formatWeekday),
     formatDay: bind(formats.formatDay),
     formatDayAndTime: bind(formats.formatDayAndTime),
-    formatShiftPeriod: bind(formats.formatShiftPeriod),
-    formatFullShiftPeriod: bind(formats.formatFullShiftPeriod),
+    formatShiftPeriod: bindPeriod(formats.formatShiftPeriod),
+    formatFullShiftPeriod: bindPeriod(formats.formatFullShiftPeriod),
     formatInstant: (instant, pattern) => formats.formatInstant(instant, pattern, language),
     formatRate: (euros) => t("units.ratePerHour", { rate: formatEuros(euros) }),
     formatDistance: (distance) => t("units.kilometres", { distance }),

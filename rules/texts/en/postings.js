@@ -93,7 +93,7 @@ export default {
       "Pick the dates on which it starts. Tap a weekday to pick it for the whole month.",
     previousMonth: "Previous month",
     nextMonth: "Next month",
-    everyWeekday: "Every {{weekday}} of this month",
+    everyWeekday: "{{abbreviation}}: every {{weekday}} of this month",
     selected: "Selected",
     limitReached: "You can pick up to {{max}} dates at a time.",
     oneAlert: "Locums get one alert for all these dates",

@@ -93,7 +93,7 @@ export default {
       "Kies de datums waarop de dienst begint. Tik op een weekdag om die de hele maand te kiezen.",
     previousMonth: "Vorige maand",
     nextMonth: "Volgende maand",
-    everyWeekday: "Elke {{weekday}} van deze maand",
+    everyWeekday: "{{abbreviation}}: elke {{weekday}} van deze maand",
     selected: "Gekozen",
     limitReached: "Je kunt maximaal {{max}} datums tegelijk kiezen.",
     oneAlert: "Waarnemers krijgen hiervan één melding",

@@ -53,20 +53,10 @@ export function InboxRow({ conversation }) {
   const time = formatRowTime(conversation.lastMessageAt, formats, t);
   const shiftTitle = vacancy.removed ? t("vacancyStatus.removed") : t(`shiftTitle.${vacancy.type}`);
   const shift = `${shiftTitle} · ${formats.formatDay(vacancy.startAt)}`;
-  // In the order shown, so that voice control finds the row by its visible text.
-  const spokenParts = [
-    name,
-    time,
-    shift,
-    preview.label,
-    preview.text,
-    isUnread && t("inbox.unread", { count: unreadCount }),
-  ];
 
   return (
     <Pressable
       role="button"
-      aria-label={spokenParts.filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Conversation", { conversationId: conversation.id })}
       className="flex-row items-center gap-3 bg-card px-4 py-3 active:bg-subtle"
     >
@@ -94,7 +84,7 @@ export function InboxRow({ conversation }) {
             ) : null}
             {preview.text.replace(/\s+/g, " ")}
           </Text>
-          <CountBadge count={unreadCount} />
+          <CountBadge count={unreadCount} label={t("inbox.unread", { count: unreadCount })} />
         </View>
       </View>
     </Pressable>

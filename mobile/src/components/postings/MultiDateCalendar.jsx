@@ -42,17 +42,19 @@ function WeekdayButton({ sampleDate, dates, onToggle }) {
   const { t } = useTranslation();
   const { formatInstant, formatWeekday } = useFormats();
   const dayStart = getDutchDayStart(sampleDate);
+  const abbreviation = formatWeekday(dayStart);
+  const weekday = formatInstant(dayStart, "EEEE");
   return (
     <Pressable
       role="button"
-      aria-label={t("repeat.everyWeekday", { weekday: formatInstant(dayStart, "EEEE") })}
+      aria-label={t("repeat.everyWeekday", { abbreviation, weekday })}
       disabled={dates.length === 0}
       onPress={() => onToggle(dates)}
       className={CELL_CLASSES}
     >
       <View className="w-10 items-center rounded-full bg-subtle py-1">
         <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
-          {formatWeekday(dayStart)}
+          {abbreviation}
         </Text>
       </View>
     </Pressable>

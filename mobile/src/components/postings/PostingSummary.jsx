@@ -4,13 +4,11 @@ import { View } from "react-native";
 import { ShiftTypeIcon } from "@/components/ui/ShiftTypeIcon";
 import { Text } from "@/components/ui/Text";
 import { useFormats } from "@/hooks/useFormats";
-import { joinUnbroken } from "@/utils/joinUnbroken";
 
 /** `title` replaces the posting's period; `children` are further lines. */
 export function PostingSummary({ posting, title, children }) {
   const { t } = useTranslation();
   const { formatShiftPeriod, formatRate } = useFormats();
-  const period = joinUnbroken(formatShiftPeriod(posting).split(" – "), " – ");
   const details = [
     t(`shiftType.${posting.type}`),
     getTownName(posting.locationText),
@@ -20,7 +18,7 @@ export function PostingSummary({ posting, title, children }) {
     <View className="flex-row items-center gap-3">
       <ShiftTypeIcon type={posting.type} />
       <View className="flex-1">
-        <Text weight="bold">{title ?? period}</Text>
+        <Text weight="bold">{title ?? formatShiftPeriod(posting)}</Text>
         <Text variant="secondary">{details.join(" · ")}</Text>
         {children}
       </View>

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { joinClasses } from "@/utils/joinClasses";
@@ -11,6 +12,20 @@ const APPEARANCES = {
   selected: { classes: "bg-primary", color: "onPrimary", countColor: "onPrimaryMuted" },
   header: { classes: "bg-header-raised", color: "onHeader", countColor: "onHeaderMuted" },
 };
+
+const DIGIT_WIDE_SPACE = "\u2007";
+const TABULAR_DIGITS = { fontVariant: ["tabular-nums"] };
+
+/** Never gets narrower, so that a live count does not keep wrapping the chips anew. */
+function ChipCount({ count, color }) {
+  const [maxLength, setMaxLength] = useState(count.length);
+  if (count.length > maxLength) setMaxLength(count.length);
+  return (
+    <Text variant="secondary" color={color} style={TABULAR_DIGITS}>
+      {count.padEnd(maxLength, DIGIT_WIDE_SPACE)}
+    </Text>
+  );
+}
 
 /**
  * `variant` is "filter" or "header". With `isSelected` the chip is a checkbox (or role="radio").
@@ -49,11 +64,7 @@ export function Chip({
       <Text variant="secondary" weight="semibold" color={color} className="shrink">
         {label}
       </Text>
-      {count !== undefined && (
-        <Text variant="secondary" color={countColor}>
-          {count}
-        </Text>
-      )}
+      {count !== undefined && <ChipCount count={count} color={countColor} />}
       {isRemovable && <Icon icon={XIcon} size={16} color={color} />}
     </View>
   );
