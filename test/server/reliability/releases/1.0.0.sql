@@ -88,8 +88,9 @@ CREATE FUNCTION public.derive_positions_filled() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
 BEGIN
-  SELECT count(*) INTO NEW.positions_filled
-  FROM responses WHERE vacancy_id = NEW.id AND status = 'accepted';
+  -- With the status in WHERE, the planner may scan every booking through no_double_booking.
+  SELECT count(*) FILTER (WHERE status = 'accepted') INTO NEW.positions_filled
+  FROM responses WHERE vacancy_id = NEW.id;
   IF NEW.status IN ('open', 'filled') THEN
     NEW.status := CASE WHEN NEW.positions_filled < NEW.positions THEN 'open' ELSE 'filled' END;
   END IF;
