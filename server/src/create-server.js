@@ -21,9 +21,8 @@ export function createServer(services, appOptions) {
     /** Resolves with the bound port. */
     async start() {
       await context.live.start(httpServer);
-      await jobs.startRunner();
       const port = await listenOnPort(httpServer, services.settings);
-      jobs.startSenders();
+      jobs.start();
       return port;
     },
 

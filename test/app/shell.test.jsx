@@ -171,7 +171,9 @@ describe("phone adapters", () => {
       endAt: "2027-03-28T06:00:00Z",
       ratePerHour: 140.53,
     };
-    expect(formats.formatShiftPeriod(shift)).toBe("za 27 mrt, 23:00 – zo 08:00");
+    expect(formats.formatShiftPeriod(shift)).toBe(
+      "za\u00a027\u00a0mrt,\u00a023:00 – zo\u00a008:00",
+    );
     expect(formats.formatTotalPay(shift)).toBe("€\u00a01.124,24");
     expect(formats.formatTimeAgo("2027-01-08T10:59:00Z")).toBe("1 minuut geleden");
     expect(formats.formatTimeAgo("2027-01-06T22:30:00Z")).toBe("2 dagen geleden");

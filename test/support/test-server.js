@@ -20,7 +20,9 @@ import { waitForDeliveries } from "./wait-for-deliveries.js";
  * `database` replaces the new database, and is likewise dropped by `stop`.
  */
 export async function startTestServer({ environment, standIns, appOptions, ...options } = {}) {
-  const database = options.database ?? (await createTemporaryDatabase());
+  const database =
+    options.database ??
+    (await createTemporaryDatabase({ template: process.env.TEST_TEMPLATE_DATABASE }));
   const inbox = await startMailInbox();
   const settings = readSettings(
     await createTestEnvironment({

@@ -1,29 +1,48 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { MINUTE_MS, SECOND_MS } from "@aflos/rules/limits";
 import { createSenders } from "../notifications/senders.js";
-import { startJobRunner } from "./job-runner.js";
-import { queueSweep } from "./queries.js";
 import { runSweep } from "./sweep.js";
-import { WAKE_TASK_NAME } from "./wake-sql.js";
+import { listenForWakeUps } from "./wake-listener.js";
+
+async function repeatUntilAborted({ name, delayMs, run }, { logger, signal }) {
+  while (!signal.aborted) {
+    try {
+      await run();
+    } catch (error) {
+      if (!signal.aborted) logger.warn({ err: error, job: name }, "background job failed");
+    }
+    // Rejects only on abort, which ends the loop.
+    await sleep(delayMs, undefined, { signal }).catch(() => {});
+  }
+}
 
 export function createBackgroundJobs(context) {
   const senders = createSenders(context);
-  let runner;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const jobs = [
+    {
+      name: "listen",
+      delayMs: SECOND_MS,
+      run: () => listenForWakeUps(context, { onWake: senders.wake, signal }),
+    },
+    // Finds retries, delayed notices, missed wake-ups and what a killed process left.
+    { name: "poll", delayMs: SECOND_MS, run: senders.wake },
+    { name: "sweep", delayMs: MINUTE_MS, run: () => runSweep(context) },
+  ];
+  let runningJobs = [];
 
   return {
-    /** Call this last: a start that fails afterwards loses the alerts that were claimed. */
-    startSenders: senders.start,
     wakeSenders: senders.wake,
 
-    async startRunner() {
-      // A job, so that a slow sweep does not delay the start.
-      await queueSweep(context.db);
-      runner = await startJobRunner(context, {
-        taskList: { [WAKE_TASK_NAME]: senders.wake, sweep: () => runSweep(context) },
-        crontab: "* * * * * sweep ?max=1",
-      });
+    /** Call this last: a start that fails afterwards loses the alerts that were claimed. */
+    start() {
+      runningJobs = jobs.map((job) => repeatUntilAborted(job, { logger: context.logger, signal }));
     },
 
     async stop() {
-      await Promise.all([senders.stop(), runner.stop()]);
+      abortController.abort();
+      await Promise.all([senders.stop(), ...runningJobs]);
     },
   };
 }

@@ -1,4 +1,4 @@
-export const WAKE_TASK_NAME = "wake_senders";
+export const WAKE_CHANNEL = "wake_senders";
 
-// No job key: transactions that share a key would wait for each other on that job's row.
-export const WAKE_SENDERS_SQL = `graphile_worker.add_job('${WAKE_TASK_NAME}', max_attempts => 1)`;
+/** Wakes the senders of every process when the transaction commits. */
+export const WAKE_SENDERS_SQL = `pg_notify('${WAKE_CHANNEL}', '')`;

@@ -7,9 +7,6 @@ import { claimDeliveries, listDueQueues } from "./claim-queries.js";
 import { deliverBatch, recoverAbandonedDeliveries } from "./deliver-batch.js";
 import { expandMessageNotices } from "./message-notice-queries.js";
 
-// Jobs wake the senders for new work. Polling finds retries, delayed notices and what a killed
-// process left.
-const POLL_INTERVAL_MS = SECOND_MS;
 const DRAIN_TIMEOUT_MS = 3 * SECOND_MS;
 
 // Each lane has its own workers, so none waits for another. A killed process loses at most
@@ -61,35 +58,19 @@ export function createSenders(context) {
       createConsumer(queue, logger.child({ queue: queue.name })),
     ]),
   );
-  let pollTimer;
-  let isRunning = false;
-
-  async function wake() {
-    if (!isRunning) return;
-    try {
-      for (const name of await listDueQueues(db, clock.now())) consumers.get(name).wake();
-    } catch (error) {
-      logger.warn({ err: error }, "cannot read the notification queues");
-    }
-  }
-
-  async function pollQueues() {
-    await wake();
-    if (isRunning) pollTimer = setTimeout(pollQueues, POLL_INTERVAL_MS);
-  }
 
   return {
-    wake,
-
-    start() {
-      isRunning = true;
-      pollQueues();
+    /** Starts the consumers whose queue has work. Never rejects. */
+    async wake() {
+      try {
+        for (const name of await listDueQueues(db, clock.now())) consumers.get(name).wake();
+      } catch (error) {
+        logger.warn({ err: error }, "cannot read the notification queues");
+      }
     },
 
     /** Claims nothing more, and aborts the sends that outlast DRAIN_TIMEOUT_MS. */
     async stop() {
-      isRunning = false;
-      clearTimeout(pollTimer);
       const drainTimer = setTimeout(() => abortController.abort(), DRAIN_TIMEOUT_MS);
       await Promise.all([...consumers.values()].map((consumer) => consumer.stop()));
       clearTimeout(drainTimer);

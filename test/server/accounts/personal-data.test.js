@@ -60,7 +60,7 @@ before(async () => {
   dataExport = await user.api.get("/account/export");
 });
 
-/** Resolves with those of `values` that occur in any table, the job queue's included. */
+/** Resolves with those of `values` that occur in any table. */
 async function findStoredValues(values) {
   const tables = await server.db.queryRows(
     "SELECT relid::regclass::text AS name FROM pg_stat_user_tables",

@@ -1,4 +1,4 @@
--- A database as release 1.0.0 stores it, from pg_dump --inserts, without places and jobs.
+-- A database as release 1.0.0 stores it, from pg_dump --inserts, without places.
 SET statement_timeout = 0;
 SET lock_timeout = 0;
 SET idle_in_transaction_session_timeout = 0;

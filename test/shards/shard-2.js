@@ -1,0 +1,3 @@
+import { runShard } from "../support/run-shard.js";
+
+await runShard({ shardIndex: 2, shardCount: 3 });
