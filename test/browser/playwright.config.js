@@ -6,6 +6,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
+  // The server is plain JavaScript, which needs no transpiling.
+  build: { external: ["**/{dev,rules,server}/**"] },
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",
