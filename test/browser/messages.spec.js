@@ -5,7 +5,7 @@ import { expect, getVisibleText, goOffline, goOnline, test } from "./support/fix
 import { getButton, getComposer, getThreadText, typeAndSend } from "./support/thread.js";
 
 const getMessagesTab = (page) => page.getByRole("tab", { name: /^Messages/ });
-const getInboxRow = (page, name) => page.getByRole("button", { name: new RegExp(`^${name}, `) });
+const getInboxRow = (page, name) => page.getByRole("button", { name: new RegExp(`^${name} `) });
 
 function setPageVisibility(page, state) {
   return page.evaluate((value) => {
@@ -118,7 +118,8 @@ test("a thread that was left keeps its draft and counts new messages", async ({
 
   await expect(getMessagesTab(page)).toHaveAccessibleName("Messages, 2 unread");
   await page.goto("messages");
-  await getInboxRow(page, `${locum.displayName}, 1 unread message`).click();
+  await expect(getInboxRow(page, locum.displayName)).toHaveAccessibleName(/1 unread message$/);
+  await getInboxRow(page, locum.displayName).click();
   await expect(getComposer(page)).toHaveValue("Half a thought");
 });
 
