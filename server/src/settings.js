@@ -1,13 +1,19 @@
+import parseAddresses from "nodemailer/lib/addressparser";
 import { z } from "zod";
 import { OperatorError } from "./run-entry-point.js";
-
-const MAILBOX = /^(?:[^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/;
 
 const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: "must be an http:// or https:// URL" })
   .transform((url) => url.replace(/\/+$/, ""));
 
-const mailboxSchema = z.string().regex(MAILBOX, "must be an e-mail address");
+function isOneMailbox(text) {
+  const mailboxes = parseAddresses(text);
+  return mailboxes.length === 1 && /^\S+@\S+$/.test(mailboxes[0].address ?? "");
+}
+
+const mailboxSchema = z
+  .string()
+  .refine(isOneMailbox, "must be an e-mail address or Name <address>");
 
 function createWholeNumberSchema(max) {
   const message = `must be a whole number from 0 to ${max}`;

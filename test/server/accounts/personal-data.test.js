@@ -108,3 +108,8 @@ test("after a deletion, no table holds the person's details", async () => {
   await user.api.delete("/account", { password: user.password });
   assert.deepEqual(await findStoredValues(values), []);
 });
+
+test("the privacy page gives the operator's address", async () => {
+  const html = await (await fetch(`${server.url}/privacy`)).text();
+  assert.match(html, /Aflos &lt;no-reply@example\.test&gt;/);
+});

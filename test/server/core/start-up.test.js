@@ -30,6 +30,11 @@ for (const name of [...Object.keys(VALID_ENVIRONMENT), "PORT", "PUSH_GATEWAY_URL
   });
 }
 
+test("a MAIL_FROM that mail syntax reads as a group is named", () => {
+  const environment = { ...VALID_ENVIRONMENT, MAIL_FROM: "Aflos: alerts <no-reply@example.test>" };
+  assert.throws(() => readSettings(environment), { message: /MAIL_FROM must/ });
+});
+
 test("PUBLIC_URL loses its trailing slash", () => {
   assert.equal(readSettings(VALID_ENVIRONMENT).publicUrl, "https://aflos.example.test");
 });

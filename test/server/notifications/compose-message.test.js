@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { emailSchema } from "@aflos/rules/schemas/accounts";
 import fc from "fast-check";
 import { simpleParser } from "mailparser";
 import { composeMessage } from "../../../server/src/mail/compose-message.js";
@@ -11,6 +12,7 @@ const MAIL = {
   text: "Zeist",
   html: "<p>Zeist",
 };
+const SEED = 20270108;
 const MAX_LINE_LENGTH = 78;
 
 function composeAndParse(overrides) {
@@ -24,8 +26,20 @@ test("a parser reads back any subject, text and HTML", () =>
       const mail = await composeAndParse({ subject: content, text: content, html: content });
       assert.deepEqual([mail.subject, mail.text, mail.html], [content, content, content]);
     }),
-    { seed: 20270108, numRuns: 50, examples: [[" =?utf-8?B?QQ==?= "], ["--aflos-part--"]] },
+    { seed: SEED, numRuns: 50, examples: [[" =?utf-8?B?QQ==?= "], ["--aflos-part--"]] },
   ));
+
+test("every address that sign-up admits is the envelope's recipient", () => {
+  const addressArbitrary = fc
+    .stringMatching(/^[a0_'+.-]{1,5}@[a0.-]{1,5}\.nl$/)
+    .filter((address) => emailSchema.safeParse(address).success);
+  fc.assert(
+    fc.property(addressArbitrary, (to) =>
+      assert.equal(composeMessage({ ...MAIL, to }).envelope.to, to),
+    ),
+    { seed: SEED, numRuns: 500 },
+  );
+});
 
 test("a line break in the subject starts no header", async () => {
   const mail = await composeAndParse({ subject: "Zeist\r\nBcc: other@example.test" });
