@@ -14,6 +14,10 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
-    launchOptions: getLaunchOptions(),
+    // A page lives for seconds, too short for the optimising compilers to repay their CPU time.
+    launchOptions: getLaunchOptions([
+      "--js-flags=--no-maglev --no-opt --min-semi-space-size=32",
+      "--disable-gpu",
+    ]),
   },
 });

@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const COMMAND_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell has no browser UI, so it takes less CPU time per window.
+const COMMAND_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 const MACOS_PATHS = [
   "/Applications/Chromium.app/Contents/MacOS/Chromium",
   "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
@@ -40,9 +41,9 @@ function findChromium() {
   return executablePath;
 }
 
-export function getLaunchOptions() {
+export function getLaunchOptions(extraArguments = []) {
   return {
     executablePath: findChromium(),
-    args: [`--disable-features=${DISABLED_FEATURES.join(",")}`],
+    args: [`--disable-features=${DISABLED_FEATURES.join(",")}`, ...extraArguments],
   };
 }
