@@ -7,7 +7,7 @@ import {
   respondToVacancy,
 } from "../../support/fixtures.js";
 import { startTestServer } from "../../support/test-server.js";
-import { waitUntil } from "../../support/wait-until.js";
+import { waitForRowLockWaiters } from "../../support/wait-for-row-locks.js";
 import { getSignInStatus } from "../../support/page-client.js";
 
 const server = await startTestServer();
@@ -94,13 +94,6 @@ test("a deleted locum's messages stay in the thread", async () => {
   );
 });
 
-async function countLockWaiters() {
-  const waiters = await server.db.queryRows(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return waiters.length;
-}
-
 /** Holds a lock until each request, sent in order, is waiting. Resolves with their statuses. */
 async function raceOnLock(lockSql, user, requestSenders) {
   const requests = [];
@@ -108,7 +101,7 @@ async function raceOnLock(lockSql, user, requestSenders) {
     await transaction.execute(lockSql, [user.id]);
     for (const sendRequest of requestSenders) {
       requests.push(sendRequest());
-      await waitUntil(async () => (await countLockWaiters()) >= requests.length);
+      await waitForRowLockWaiters(server.db, requests.length);
     }
   });
   return (await Promise.all(requests)).map(({ status }) => status);

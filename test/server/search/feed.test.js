@@ -4,7 +4,7 @@ import { hashToken } from "../../../server/src/accounts/access-tokens.js";
 import { bookLocum, publishVacancy, respondToVacancy } from "../../support/fixtures.js";
 import { TEST_START_TIME } from "../../support/test-clock.js";
 import { startTestServer } from "../../support/test-server.js";
-import { waitUntil } from "../../support/wait-until.js";
+import { waitForRowLockWaiters } from "../../support/wait-for-row-locks.js";
 import { buildPeriod, closeAllVacancies, fetchFeed, listIds } from "./search-support.js";
 
 let server, client, locum;
@@ -140,11 +140,7 @@ test("the feed follows a new home and new wishes that are saved concurrently", a
       locum.id,
     ]);
     wishesRequest = locum.api.put("/preferences", { maxDistanceKm: 30 });
-    await waitUntil(() =>
-      server.db.execute(
-        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-      ),
-    );
+    await waitForRowLockWaiters(server.db, 1);
   });
   await wishesRequest;
 
