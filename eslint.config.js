@@ -58,6 +58,7 @@ export default defineConfig([
       "no-shadow": "error",
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
         { basePath: import.meta.dirname, zones: IMPORT_ZONES },
@@ -76,10 +77,6 @@ export default defineConfig([
   },
   { files: BROWSER_FILES, languageOptions: { globals: BROWSER_GLOBALS } },
   { files: ["test/app/**"], languageOptions: { globals: globals.jest } },
-  {
-    files: ["{mobile,rules,server}/**"],
-    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
-  },
   {
     files: ["rules/**"],
     rules: forbidImports(["react*", "expo*", "express", "pg", "node:*"], "rules/ is pure."),
